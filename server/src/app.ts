@@ -1,0 +1,24 @@
+import type { OpenAPIHono } from '@hono/zod-openapi';
+import type { Logger } from 'pino';
+
+import type { Database } from './db/client.ts';
+import { createHealthRouter } from './health/routes.ts';
+import { createRouter } from './http/createRouter.ts';
+import { buildErrorBody, createErrorHandler } from './http/errors.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+
+export interface AppDependencies {
+  database: Database;
+  logger: Logger;
+}
+
+export function createApp({ database, logger }: AppDependencies): OpenAPIHono {
+  const app = createRouter();
+  app.use(createRequestLogger(logger));
+  app.route('/', createHealthRouter(database));
+  app.notFound((context) =>
+    context.json(buildErrorBody(404, `No route for ${context.req.method} ${context.req.path}`), 404),
+  );
+  app.onError(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,34 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { OperatorError } from '../errors.ts';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these handlers a database restart raises an unhandled error and ends the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). Start it or set DATABASE_URL.`,
+      { cause: error },
+    );
+  }
+  return drizzle({ client: pool, casing: 'snake_case' });
+}

@@ -1,0 +1,7 @@
+/** A failure that the operator can fix. Entry points print its message without a stack trace. */
+export class OperatorError extends Error {}
+
+/** Drizzle's wrapper error lists the bound parameters, so only the innermost cause is safe to log. */
+export function getRootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause !== undefined ? getRootCause(error.cause) : error;
+}

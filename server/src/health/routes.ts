@@ -1,0 +1,31 @@
+import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
+import { sql } from 'drizzle-orm';
+import { HTTPException } from 'hono/http-exception';
+
+import type { Database } from '../db/client.ts';
+import { createRouter } from '../http/createRouter.ts';
+import { describeErrorResponse } from '../http/errors.ts';
+
+export const healthRoute = createRoute({
+  method: 'get',
+  path: '/health',
+  operationId: 'getHealth',
+  responses: {
+    200: {
+      description: 'The server can query its database.',
+      content: { 'application/json': { schema: z.object({ status: z.literal('ok') }) } },
+    },
+    503: describeErrorResponse('The database is unreachable.'),
+  },
+});
+
+export function createHealthRouter(database: Database): OpenAPIHono {
+  return createRouter().openapi(healthRoute, async (context) => {
+    try {
+      await database.execute(sql`select 1`);
+    } catch {
+      throw new HTTPException(503, { message: 'The database is unreachable' });
+    }
+    return context.json({ status: 'ok' as const }, 200);
+  });
+}
