@@ -5,3 +5,10 @@ export class OperatorError extends Error {}
 export function getRootCause(error: unknown): unknown {
   return error instanceof Error && error.cause !== undefined ? getRootCause(error.cause) : error;
 }
+
+export function getErrorMessage(error: unknown): string {
+  const cause = getRootCause(error);
+  if (!(cause instanceof Error)) return String(cause);
+  // A refused connection to a host with several addresses has a code but no message.
+  return cause.message || String((cause as NodeJS.ErrnoException).code);
+}

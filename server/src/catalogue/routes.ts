@@ -1,12 +1,18 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
+import { accepts } from 'hono/accepts';
+import { etag } from 'hono/etag';
 
+import type { Database } from '../db/client.ts';
+import { createRouter } from '../http/createRouter.ts';
 import { describeErrorResponse } from '../http/errors.ts';
+import { createFeedCache } from './feed/feedCache.ts';
 import { feedSchema, instantSchema } from './schemas.ts';
 
 export const catalogueRoute = createRoute({
   method: 'get',
   path: '/catalogue',
   operationId: 'getCatalogue',
+  middleware: etag(),
   request: {
     query: z.object({
       since: instantSchema.optional().describe('The `updatedAt` of an earlier response.'),
@@ -21,3 +27,27 @@ export const catalogueRoute = createRoute({
     400: describeErrorResponse('`since` is not an ISO 8601 instant.'),
   },
 });
+
+export function createCatalogueRouter(database: Database): OpenAPIHono {
+  const feedCache = createFeedCache(database);
+
+  return createRouter().openapi(catalogueRoute, async (context) => {
+    const { since } = context.req.valid('query');
+    const feed = await feedCache.getFeed(since === undefined ? undefined : Date.parse(since));
+    const headers = {
+      'Content-Type': 'application/json',
+      // A cache must revalidate, or a tapped push could open a feed without the announced offers.
+      'Cache-Control': 'public, no-cache',
+      Vary: 'Accept-Encoding',
+      ETag: feed.etag,
+    };
+    const encoding = accepts(context, {
+      header: 'Accept-Encoding',
+      supports: ['gzip'],
+      default: 'identity',
+    });
+    return encoding === 'gzip'
+      ? context.body(feed.gzipBody, 200, { ...headers, 'Content-Encoding': 'gzip' })
+      : context.body(feed.jsonBody, 200, headers);
+  });
+}

@@ -19,10 +19,19 @@ export const BRAND_CATEGORIES = [
 export const idSchema = z
   .string()
   .regex(/^\w[\w.-]{0,99}$/, 'expected 1 to 100 letters, digits, "_", "-" or "."');
-const textSchema = z.string().trim().min(1).max(500);
+// PostgreSQL cannot store U+0000, and UTF-8 cannot encode an unpaired surrogate.
+const storableTextCheck = z.refine<string>(
+  (text) => !/[\0\p{Surrogate}]/u.test(text),
+  'expected text without U+0000 or unpaired surrogates',
+);
+const textOrEmptySchema = z.string().trim().max(500).check(storableTextCheck);
+const textSchema = textOrEmptySchema.min(1);
 const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/, 'expected an ISO 3166 code such as "IT"');
 const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'expected an ISO 4217 code such as "EUR"');
-const urlSchema = z.url({ protocol: /^https?$/, error: 'expected an http(s) URL' }).max(2000);
+const urlSchema = z
+  .url({ protocol: /^https?$/, error: 'expected an http(s) URL' })
+  .max(2000)
+  .check(storableTextCheck);
 const dateSchema = z.iso.date('expected a calendar date such as 2027-01-31');
 const percentageSchema = z.number().min(0).max(100);
 
@@ -58,7 +67,7 @@ export const centreSchema = z
     countryCode: countryCodeSchema,
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
-    hoursText: z.string().trim().max(500).describe('Empty if the opening hours are unknown.'),
+    hoursText: textOrEmptySchema.describe('Empty if the opening hours are unknown.'),
     brandIds: z.array(idSchema),
     websiteUrl: urlSchema.nullish(),
     updatedAt: instantSchema,
@@ -80,7 +89,7 @@ export const offerSchema = z
   })
   .openapi('Offer');
 
-const refundTermsSchema = z
+export const refundTermsSchema = z
   .object({
     vatRate: percentageSchema.positive(),
     minSpend: z.number().min(0).describe('The smallest eligible amount, including VAT.'),
@@ -89,7 +98,7 @@ const refundTermsSchema = z
   })
   .openapi('RefundTerms');
 
-const exportPeriodSchema = z.object({
+export const exportPeriodSchema = z.object({
   monthCount: z.int().min(1).max(24),
   extendsToMonthEnd: z.boolean(),
 });

@@ -3,9 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import { catalogueRoute } from '../catalogue/routes.ts';
 import { healthRoute } from '../health/routes.ts';
 import { createRouter } from '../http/createRouter.ts';
+import { subscribeRoute, unsubscribeRoute } from '../push/routes.ts';
 
 const router = createRouter();
-for (const route of [catalogueRoute, healthRoute]) router.openAPIRegistry.registerPath(route);
+for (const route of [catalogueRoute, healthRoute, subscribeRoute, unsubscribeRoute]) {
+  router.openAPIRegistry.registerPath(route);
+}
 
 const document = router.getOpenAPI31Document({
   openapi: '3.1.0',

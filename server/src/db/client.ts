@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { OperatorError } from '../errors.ts';
+import { getErrorMessage, OperatorError } from '../errors.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -24,11 +24,23 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     await pool.query('select 1');
   } catch (error) {
     await pool.end();
-    const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(
-      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). Start it or set DATABASE_URL.`,
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${getErrorMessage(error)}). Start it or set DATABASE_URL.`,
       { cause: error },
     );
   }
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+export async function withDatabase<Result>(
+  databaseUrl: string,
+  logger: Logger,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await connectDatabase(databaseUrl, logger);
+  try {
+    return await callback(database);
+  } finally {
+    await database.$client.end();
+  }
 }

@@ -1,0 +1,52 @@
+import { Logger as WorkerLogger, run, type Runner, type Task } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+import { pruneCatalogue } from './catalogue/pruneCatalogue.ts';
+import { getRootCause } from './errors.ts';
+import { deliverPush, type DeliveryDependencies } from './push/deliverPush.ts';
+import { DELIVERY_TASK_NAME, deliveryJobSchema } from './push/deliveryJob.ts';
+import { prunePushData } from './push/prunePushData.ts';
+
+// Daily at 03:00 UTC. `fill` runs the job at start-up if no process was running at that time.
+const CRONTAB = '0 3 * * * prune_data ?fill=1d';
+
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message));
+}
+
+/** graphile-worker logs and stores a task's error, which must not list query parameters. */
+function withRootCause(task: Task): Task {
+  return async (payload, helpers) => {
+    try {
+      await task(payload, helpers);
+    } catch (error) {
+      throw getRootCause(error);
+    }
+  };
+}
+
+export function startWorker(dependencies: DeliveryDependencies): Promise<Runner> {
+  const { database, logger } = dependencies;
+  return run({
+    pgPool: database.$client,
+    logger: createWorkerLogger(logger),
+    concurrency: 4,
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 0,
+    // Only batched job updates are retried. An unbatched one that fails during a database
+    // restart is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    crontab: CRONTAB,
+    taskList: {
+      [DELIVERY_TASK_NAME]: withRootCause((payload, { abortSignal }) =>
+        deliverPush(dependencies, deliveryJobSchema.parse(payload), abortSignal),
+      ),
+      prune_data: withRootCause(async () => {
+        await pruneCatalogue(database, new Date());
+        await prunePushData(database, new Date());
+      }),
+    },
+  });
+}
