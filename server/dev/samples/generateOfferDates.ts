@@ -1,5 +1,6 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
 import type { Offer } from '../../src/catalogue/schemas.ts';
 import { pickItem } from './random.ts';
 

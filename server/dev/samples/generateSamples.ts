@@ -1,5 +1,6 @@
 import { mersenne } from 'pure-rand/generator/mersenne';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
 import type { Brand, Offer, Translation } from '../../src/catalogue/schemas.ts';
 import { EMPTY_CENTRE_IDS } from './centreGroups.ts';
 import { generateOfferDates } from './generateOfferDates.ts';

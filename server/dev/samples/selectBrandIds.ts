@@ -1,5 +1,6 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
 import type { Brand } from '../../src/catalogue/schemas.ts';
 import { COMMON_BRAND_IDS, REGIONAL_BRAND_COUNTRY_CODES } from './brandGroups.ts';
 import { LARGE_CENTRE_IDS, LUXURY_CENTRE_IDS } from './centreGroups.ts';
