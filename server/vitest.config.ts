@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{src,dev,data}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

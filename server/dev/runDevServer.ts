@@ -1,5 +1,4 @@
 import { cors } from 'hono/cors';
-import { Hono } from 'hono';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 
@@ -9,6 +8,7 @@ import { formatUtcDate } from '../src/dates.ts';
 import { withDatabase } from '../src/db/client.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import type { Env } from '../src/env.ts';
+import { createRouter } from '../src/http/createRouter.ts';
 import { runServer } from '../src/runServer.ts';
 import { loadSamples } from './loadSamples.ts';
 import { createLoggingPushGateway } from './loggingPushGateway.ts';
@@ -34,9 +34,9 @@ export function runDevServer(env: Env, shutdownSignal?: Promise<NodeJS.Signals>)
       pushGateways: { ios: gateway, android: gateway },
       trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     };
-    const app = new Hono()
-      .use(cors())
-      .mount('/', createApp(dependencies).fetch, { replaceRequest: false });
+    const app = createRouter();
+    app.use(cors());
+    app.mount('/', createApp(dependencies).fetch, { replaceRequest: false });
     await runServer(app, env.PORT, dependencies, shutdownSignal);
   });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { OperatorError } from './errors.ts';
+import { describeIssues, OperatorError } from './errors.ts';
 
 const envSchema = z.object({
   DATABASE_URL: z.url({
@@ -25,7 +25,5 @@ export function parseEnv(variables: NodeJS.ProcessEnv): Env {
   const nonEmptyEntries = Object.entries(variables).filter(([, value]) => value !== '');
   const result = envSchema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) return result.data;
-
-  const lines = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new OperatorError(lines.join('\n'));
+  throw new OperatorError(describeIssues(result.error).join('\n'));
 }

@@ -1,3 +1,5 @@
+import type { ZodError } from 'zod';
+
 /** A failure that the operator can fix. Entry points print its message without a stack trace. */
 export class OperatorError extends Error {}
 
@@ -11,4 +13,9 @@ export function getErrorMessage(error: unknown): string {
   if (!(cause instanceof Error)) return String(cause);
   // A refused connection to a host with several addresses has a code but no message.
   return cause.message || String((cause as NodeJS.ErrnoException).code);
+}
+
+/** Describes each issue with the path of its field, or with `rootName` if it has none. */
+export function describeIssues(error: ZodError, rootName = 'value'): string[] {
+  return error.issues.map((issue) => `${issue.path.join('.') || rootName}: ${issue.message}`);
 }

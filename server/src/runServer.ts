@@ -1,4 +1,4 @@
-import type { Hono } from 'hono';
+import type { OpenAPIHono } from '@hono/zod-openapi';
 
 import type { AppDependencies } from './app.ts';
 import { readLatestVersion } from './catalogue/queries.ts';
@@ -15,7 +15,7 @@ export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 
 /** Serves `app` and runs jobs until `shutdownSignal` resolves, then finishes the work in progress. */
 export async function runServer(
-  app: Hono,
+  app: OpenAPIHono,
   port: number,
   dependencies: AppDependencies,
   shutdownSignal = waitForShutdownSignal(),

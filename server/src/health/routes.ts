@@ -1,8 +1,7 @@
 import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
-import { sql } from 'drizzle-orm';
 import { HTTPException } from 'hono/http-exception';
 
-import type { Database } from '../db/client.ts';
+import { isDatabaseReachable, type Database } from '../db/client.ts';
 import { createRouter } from '../http/createRouter.ts';
 import { describeErrorResponse } from '../http/errors.ts';
 
@@ -21,9 +20,7 @@ export const healthRoute = createRoute({
 
 export function createHealthRouter(database: Database): OpenAPIHono {
   return createRouter().openapi(healthRoute, async (context) => {
-    try {
-      await database.execute(sql`select 1`);
-    } catch {
+    if (!(await isDatabaseReachable(database))) {
       throw new HTTPException(503, { message: 'The database is unreachable' });
     }
     return context.json({ status: 'ok' as const }, 200);

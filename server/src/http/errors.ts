@@ -3,7 +3,7 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 
-import { getRootCause } from '../errors.ts';
+import { getErrorMessage, getRootCause } from '../errors.ts';
 
 const errorSchema = z
   .object({ error: z.object({ status: z.int(), message: z.string() }) })
@@ -22,7 +22,12 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     if (error instanceof HTTPException) {
       return context.json(buildErrorBody(error.status, error.message), error.status);
     }
-    logger.error({ err: getRootCause(error) }, 'request failed');
+    // The other properties of a PostgreSQL error quote the failing row, which can hold a token.
+    const cause = getRootCause(error);
+    logger.error(
+      { reason: getErrorMessage(cause), stack: cause instanceof Error ? cause.stack : undefined },
+      'request failed',
+    );
     return context.json(buildErrorBody(500, 'Internal server error'), 500);
   };
 }

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
-import type { Hono } from 'hono';
+import type { OpenAPIHono } from '@hono/zod-openapi';
 
 import { getErrorMessage, OperatorError } from '../errors.ts';
 
@@ -15,7 +15,7 @@ export interface HttpServer {
   stop: () => Promise<void>;
 }
 
-export async function startHttpServer(app: Hono, port: number): Promise<HttpServer> {
+export async function startHttpServer(app: OpenAPIHono, port: number): Promise<HttpServer> {
   const server = createServer(getRequestListener(app.fetch));
   try {
     await once(server.listen(port), 'listening');

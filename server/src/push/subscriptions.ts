@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { brands } from '../catalogue/tables.ts';
-import type { Database } from '../db/client.ts';
+import { runTransaction, type Database } from '../db/client.ts';
 import type { Subscription } from './schemas.ts';
 import { installs, subscriptions } from './tables.ts';
 
@@ -11,7 +11,7 @@ export function saveSubscription(
   installId: string,
   { brandId, platform, token, language }: Subscription,
 ): Promise<'saved' | 'unknownBrand'> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [brand] = await transaction
       .select()
       .from(brands)
@@ -44,7 +44,7 @@ export function deleteSubscription(
   installId: string,
   brandId: string,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // The row lock keeps a concurrent saveSubscription from being deleted with the install.
     await transaction.select().from(installs).where(eq(installs.id, installId)).for('update');
 

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/client.ts';
+import { runTransaction, type Database } from '../../db/client.ts';
 import { mapCollections } from '../collections.ts';
 import {
   formatVersion,
@@ -14,7 +14,8 @@ import type { Feed } from '../schemas.ts';
  * that version is unknown: pruned, lost in a restore from backup, or issued by another database.
  */
 export function readFeed(database: Database, sinceVersion?: number): Promise<Feed> {
-  return database.transaction(
+  return runTransaction(
+    database,
     async (transaction) => {
       const isDelta = sinceVersion !== undefined && (await hasVersion(transaction, sinceVersion));
       return {

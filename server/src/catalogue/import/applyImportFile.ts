@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../../db/client.ts';
+import { runTransaction, type Database, type Transaction } from '../../db/client.ts';
 import {
   COLLECTION_NAMES,
   mapCollections,
@@ -35,7 +35,7 @@ export function withCatalogueLock<Result>(
   database: Database,
   callback: (transaction: Transaction, storedCatalogue: Catalogue) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction.execute(sql`lock table ${catalogueVersions} in exclusive mode`);
     return callback(transaction, await readCatalogue(transaction));
   });
