@@ -83,7 +83,7 @@ it('completes a delivery that a database restart interrupts', async ({
 
   await withDatabase(proxy.databaseUrl, logger, async (proxiedDatabase) => {
     const worker = await startWorker({ ...dependencies, database: proxiedDatabase });
-    await expect.poll(() => JSON.stringify(logEntries)).toContain('Failed task');
+    await expect.poll(() => JSON.stringify(logEntries)).toContain('job waiting for the database');
     await proxy.restartProxy();
     await expect.poll(() => readJobs(database)).toEqual([]);
     await worker.stop();

@@ -27,6 +27,7 @@ function withFailureHandling(database: Database, task: Task): Task {
     } catch (error) {
       // A failure that graphile-worker cannot record leaves the job locked for four hours.
       while (!helpers.abortSignal.aborted && !(await isDatabaseReachable(database))) {
+        helpers.logger.warn('job waiting for the database');
         await setTimeout(RECONNECT_INTERVAL_MS);
       }
       // graphile-worker logs and stores the error, so it must not list query parameters.

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 
@@ -9,13 +10,13 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 
 /** Migrates the application's tables and the job queue's. Concurrent calls run one at a time. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const lockClient = await database.$client.connect();
+  const client = await database.$client.connect();
   try {
-    await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: database.$client });
   } finally {
     // Closing the connection releases its lock.
-    lockClient.release(true);
+    client.release(true);
   }
 }
