@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  getMaxFontScale,
+  getTextStyle,
+  useAppTheme,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
+import { hasArabicLetters, isolateText } from '@/utils/bidi';
+
+interface Props extends TextProps {
+  children: string;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  children,
+  variant = 'body',
+  color = 'onSurface',
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const { colors, isRtl } = useAppTheme();
+  const isArabic = hasArabicLetters(children);
+
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[
+        getTextStyle(variant, isArabic),
+        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        style,
+      ]}
+    >
+      {isArabic === isRtl ? children : isolateText(children)}
+    </Text>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '@/i18n';
+import { layout, TOUCH_TARGET_SIZE } from '@/theme';
+import type { Action } from '@/utils/feedback';
+
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
+
+interface Props {
+  title: string;
+  detail?: string;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Section({ title, detail, action, children }: Props): ReactNode {
+  const { joinLabels } = useLocalization();
+
+  return (
+    <View>
+      <View style={[layout.spread, styles.header]}>
+        <View style={[layout.wrap, styles.title]}>
+          <AppText role="heading" variant="section" style={layout.shrink}>
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <TextButton {...action} aria-label={joinLabels([action.label, title])} />}
+      </View>
+      <View style={layout.tightStack}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const ANNOUNCEMENT_DEBOUNCE_MS = 700;
+
+/** Has the screen reader speak `message` once it has stopped changing. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(message),
+      ANNOUNCEMENT_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [message]);
+}
