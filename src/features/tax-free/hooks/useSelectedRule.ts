@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import type { TaxFreeRule } from '@/api/types';
+import { useCatalogue } from '@/features/catalogue/catalogueStore';
+import { rankByFrequency } from '@/utils/collections';
+
+import { useTaxFreeStore } from '../taxFreeStore';
+
+interface RuleSelection {
+  /** Undefined if the catalogue has no rule at all. */
+  rule: TaxFreeRule | undefined;
+  selectCountry: (countryCode: string) => void;
+}
+
+/** Selects `initialCountryCode`, else the last choice, else the country with the most centres. */
+export function useSelectedRule(initialCountryCode?: string): RuleSelection {
+  const { centres, taxFreeRules } = useCatalogue();
+  const lastCountryCode = useTaxFreeStore((state) => state.lastCountryCode);
+  const [presetCountryCode, setPresetCountryCode] = useState(initialCountryCode);
+
+  const [rule] = [
+    presetCountryCode,
+    lastCountryCode,
+    ...rankByFrequency([...centres.values()].map((centre) => centre.countryCode)),
+    ...taxFreeRules.keys(),
+  ].flatMap((countryCode) => taxFreeRules.get(countryCode ?? '') ?? []);
+
+  function selectCountry(countryCode: string): void {
+    useTaxFreeStore.setState({ lastCountryCode: countryCode });
+    setPresetCountryCode(undefined);
+  }
+
+  return { rule, selectCountry };
+}
