@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Brand } from '@/api/types';
+import { SCREEN_MARGIN, spacing } from '@/theme';
+
+import { BrandBackdrop } from './BrandBackdrop';
+
+const HERO_HEIGHT = 224;
+const HEADER_CLEARANCE = 72;
+
+interface Props {
+  brand: Brand;
+  headline: string;
+  imageUrl?: string | null;
+}
+
+export function BrandHero(props: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <BrandBackdrop
+      {...props}
+      headlineVariant="figure"
+      iconSize={200}
+      style={[styles.hero, { minHeight: top + HERO_HEIGHT, paddingTop: top + HEADER_CLEARANCE }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingStart: SCREEN_MARGIN, paddingEnd: spacing.xxl, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import type { Centre } from '@/api/types';
+import { ScreenState } from '@/components/ScreenState';
+import { usePosition } from '@/features/centres/nearMeStore';
+import { sortByDistance } from '@/features/centres/utils/distance';
+import { useLocalization } from '@/i18n';
+import { useServices } from '@/services/ServicesContext';
+import { useIsOffline } from '@/utils/networkStore';
+
+import { fitRegion } from '../utils/mapRegion';
+import { ClusteredMap } from './ClusteredMap';
+
+const NEAREST_CENTRE_COUNT = 5;
+
+interface Props {
+  /** At least one centre. */
+  centres: Centre[];
+  onShowList: () => void;
+}
+
+export function CentreMap({ centres, onShowList }: Props): ReactNode {
+  const { t } = useLocalization();
+  const { MapView } = useServices();
+  const isOffline = useIsOffline();
+  const position = usePosition();
+
+  if (!MapView || isOffline) {
+    return (
+      <ScreenState
+        icon="map-outline"
+        title={t(MapView ? 'map.offlineTitle' : 'map.unavailableTitle')}
+        message={t('map.listMessage')}
+        action={{ label: t('map.showList'), onPress: onShowList }}
+      />
+    );
+  }
+
+  const region = fitRegion(
+    position ? sortByDistance(centres, position).slice(0, NEAREST_CENTRE_COUNT) : centres,
+  );
+  return (
+    <ClusteredMap
+      key={JSON.stringify(region)}
+      MapView={MapView}
+      centres={centres}
+      initialRegion={region}
+    />
+  );
+}
