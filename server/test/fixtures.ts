@@ -18,19 +18,22 @@ const TRUNCATE_STATEMENT = `truncate catalogue_versions, tombstones, countries, 
 
 const createFakeGateway = () => ({ sendMessage: vi.fn(async () => ({ status: 'sent' })) });
 
+const testWithFakes = test
+  .extend('silentLogger', { scope: 'file' }, () => pino({ level: 'silent' }))
+  .extend('logEntries', () => [])
+  .extend('pushGateways', () => ({ ios: createFakeGateway(), android: createFakeGateway() }));
+
 /** Vitest's `it` with fixtures. Each test file has its own database, emptied before each test. */
-export const it = test.extend({
+export const it = testWithFakes.extend({
   databaseUrl: [
-    async ({}, provide) => {
+    async ({ silentLogger }, provide) => {
       await withTemporaryDatabase('tagtrip_test', async (databaseUrl) => {
-        await withDatabase(databaseUrl, pino({ level: 'silent' }), migrateDatabase);
+        await withDatabase(databaseUrl, silentLogger, migrateDatabase);
         await provide(databaseUrl);
       });
     },
     { scope: 'file' },
   ],
-
-  logEntries: async ({}, provide) => provide([]),
 
   logger: async ({ logEntries }, provide) =>
     provide(pino({ level: 'debug' }, { write: (line) => logEntries.push(JSON.parse(line)) })),
@@ -42,9 +45,6 @@ export const it = test.extend({
     });
   },
 
-  pushGateways: async ({}, provide) =>
-    provide({ ios: createFakeGateway(), android: createFakeGateway() }),
-
   dependencies: async ({ database, logger, pushGateways }, provide) =>
     provide({ database, logger, pushGateways, trustedProxyCount: 0 }),
 
@@ -54,8 +54,8 @@ export const it = test.extend({
     await server.stop();
   },
 
-  writeTemporaryFile: async ({}, provide) => {
-    const directory = await mkdtemp(path.join(tmpdir(), 'tagtrip-'));
+  writeTemporaryFile: async ({ task }, provide) => {
+    const directory = await mkdtemp(path.join(tmpdir(), `tagtrip-${task.id}-`));
     await provide(async (fileName, content) => {
       const filePath = path.join(directory, fileName);
       await writeFile(filePath, content);

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, lte, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
 import type { Brand } from '../catalogue/schemas.ts';
@@ -29,24 +29,34 @@ interface DeliveryAttempt extends Delivery {
   result: SendResult;
 }
 
-function readBatch(
-  database: Database,
-  pushId: number,
-  afterInstallId?: string,
-): Promise<Delivery[]> {
+/**
+ * Returns one condition per batch of pending deliveries. Each is a closed key range: PostgreSQL has
+ * no statistics for a new push, and would answer each ORDER BY with LIMIT by sorting all its rows.
+ */
+async function readBatchConditions(database: Database, pushId: number): Promise<SQL[]> {
+  const belongsToPush = eq(pendingDeliveries.pushId, pushId);
+  const rows = await database
+    .select({ installId: pendingDeliveries.installId })
+    .from(pendingDeliveries)
+    .where(belongsToPush)
+    .orderBy(pendingDeliveries.installId);
+
+  const conditions: SQL[] = [];
+  for (let index = 0; index < rows.length; index += BATCH_SIZE) {
+    const installIds = rows.slice(index, index + BATCH_SIZE).map((row) => row.installId);
+    const isInRange = sql`${pendingDeliveries.installId} between ${installIds.at(0)} and ${installIds.at(-1)}`;
+    conditions.push(sql`${belongsToPush} and ${isInRange}`);
+  }
+  return conditions;
+}
+
+function readBatch(database: Database, batchCondition: SQL): Promise<Delivery[]> {
   return database
     .select({ install: installs, brand: { id: brands.id, name: brands.name } })
     .from(pendingDeliveries)
     .innerJoin(installs, eq(installs.id, pendingDeliveries.installId))
     .innerJoin(brands, eq(brands.id, pendingDeliveries.brandId))
-    .where(
-      and(
-        eq(pendingDeliveries.pushId, pushId),
-        afterInstallId ? gt(pendingDeliveries.installId, afterInstallId) : undefined,
-      ),
-    )
-    .orderBy(pendingDeliveries.installId)
-    .limit(BATCH_SIZE);
+    .where(batchCondition);
 }
 
 async function sendDelivery(
@@ -64,20 +74,15 @@ async function sendDelivery(
 
 async function recordAttempts(
   database: Database,
-  pushId: number,
+  batchCondition: SQL,
   attempts: DeliveryAttempt[],
 ): Promise<void> {
-  const completedInstallIds = attempts
-    .filter(({ result }) => result.status !== 'retryable')
+  const retryableInstallIds = attempts
+    .filter(({ result }) => result.status === 'retryable')
     .map(({ install }) => install.id);
   await database
     .delete(pendingDeliveries)
-    .where(
-      and(
-        eq(pendingDeliveries.pushId, pushId),
-        inArray(pendingDeliveries.installId, completedInstallIds),
-      ),
-    );
+    .where(and(batchCondition, notInArray(pendingDeliveries.installId, retryableInstallIds)));
 
   for (const { install, result } of attempts) {
     if (result.status !== 'unregistered') continue;
@@ -135,18 +140,17 @@ export async function deliverPush(
   const { database, logger, pushGateways } = dependencies;
   const results: SendResult[] = [];
 
-  let batch = await readBatch(database, job.pushId);
-  while (batch.length > 0) {
+  for (const batchCondition of await readBatchConditions(database, job.pushId)) {
     abortSignal?.throwIfAborted();
+    const batch = await readBatch(database, batchCondition);
     const attempts = await Promise.all(
       batch.map(async (delivery) => ({
         ...delivery,
         result: await sendDelivery(pushGateways, delivery),
       })),
     );
-    await recordAttempts(database, job.pushId, attempts);
+    await recordAttempts(database, batchCondition, attempts);
     results.push(...attempts.map(({ result }) => result));
-    batch = await readBatch(database, job.pushId, batch.at(-1)?.install.id);
   }
 
   logResults(logger, job, results);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect } from 'vitest';
 
 import {
@@ -107,20 +107,22 @@ it('delivers concurrent imports completely to clients that poll meanwhile', asyn
       });
     }
   };
+  let isImporting = true;
   const pollFeed = async () => {
-    let replica = await syncReplica(api);
-    await expect
-      .poll(async () => (replica = await syncReplica(api, replica)).offers.size, { interval: 1 })
-      .toBe(30);
-    return replica;
+    let replica;
+    while (isImporting) replica = await syncReplica(api, replica);
+    return syncReplica(api, replica);
   };
 
   const [replicas] = await Promise.all([
     Promise.all([pollFeed(), pollFeed()]),
-    ...['first', 'second', 'third'].map(importOffers),
+    Promise.all(['first', 'second', 'third'].map(importOffers)).finally(() => {
+      isImporting = false;
+    }),
   ]);
 
   const expectedReplica = await syncReplica(api);
+  expect(expectedReplica.offers.size).toBe(30);
   expect(replicas).toEqual([expectedReplica, expectedReplica]);
 });
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
@@ -29,6 +30,18 @@ export async function encodeFeed(database: Database, sinceVersion?: number): Pro
   };
 }
 
+/** Requests that arrive in the same turn of the event loop share one query. */
+function createVersionReader(database: Database): () => Promise<number> {
+  let scheduledQuery: Promise<number> | undefined;
+  return () => {
+    scheduledQuery ??= setImmediate().then(() => {
+      scheduledQuery = undefined;
+      return readLatestVersion(database);
+    });
+    return scheduledQuery;
+  };
+}
+
 /** Serializes and compresses each response once per catalogue version. */
 export function createFeedCache(database: Database): FeedCache {
   const cache = new LRUCache<string, EncodedFeed, { sinceVersion: number | undefined }>({
@@ -38,11 +51,12 @@ export function createFeedCache(database: Database): FeedCache {
     // Requests that wait for an entry still receive it if it is evicted in the meantime.
     ignoreFetchAbort: true,
   });
+  const getLatestVersion = createVersionReader(database);
   let cachedVersion: number | undefined;
 
   return {
     async getFeed(requestedVersion) {
-      const latestVersion = await readLatestVersion(database);
+      const latestVersion = await getLatestVersion();
       if (latestVersion !== cachedVersion) cache.clear();
       cachedVersion = latestVersion;
 

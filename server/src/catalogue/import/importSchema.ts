@@ -16,6 +16,13 @@ import {
 
 const MIN_OFFER_DATE = '2000-01-01';
 
+/** Rewrites the forms that databases and scripts export, such as "2027-01-31 08:00:00+01". */
+function normalizeInstant(text: string): string {
+  return text
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`);
+}
+
 function addFieldIssue(context: z.RefinementCtx, field: string, message: string): void {
   context.addIssue({ code: 'custom', path: [field], message });
 }
@@ -85,7 +92,11 @@ const importCentreSchema = z.strictObject({
 });
 
 const importOfferSchema = z
-  .strictObject({ ...offerSchema.shape, imageUrl: offerSchema.shape.imageUrl.default(null) })
+  .strictObject({
+    ...offerSchema.shape,
+    imageUrl: offerSchema.shape.imageUrl.default(null),
+    publishedAt: z.string().transform(normalizeInstant).pipe(offerSchema.shape.publishedAt),
+  })
   .superRefine(checkOfferDates, whenFieldsAreValid)
   .transform((offer) => ({ ...offer, publishedAt: new Date(offer.publishedAt).toISOString() }));
 

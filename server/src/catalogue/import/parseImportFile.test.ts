@@ -56,10 +56,13 @@ it('accepts an offer that lasts one day', () => {
   expect(parseImportFile({ offers: [offer] }).offers).toEqual([offer]);
 });
 
-it('converts publishedAt to UTC', () => {
-  const file = parseImportFile({
-    offers: [buildOffer({ publishedAt: '2027-01-09T09:00:00+01:00' })],
-  });
+it.each([
+  '2027-01-09T09:00:00+01:00',
+  '2027-01-09T13:30:00+0530',
+  '2027-01-09 03:00:00-05',
+  '2027-01-09 08:00:00Z',
+])('converts publishedAt %s to UTC', (publishedAt) => {
+  const file = parseImportFile({ offers: [buildOffer({ publishedAt })] });
 
   expect(file.offers[0].publishedAt).toBe('2027-01-09T08:00:00.000Z');
 });
