@@ -91,3 +91,24 @@ it('completes a delivery that a database restart interrupts', async ({
 
   expect(new Set(getSentTokens(pushGateways.ios))).toEqual(new Set(tokens));
 });
+
+it('continues a delivery after a shutdown without resending', async ({
+  dependencies,
+  database,
+  pushGateways,
+}) => {
+  const tokens = await subscribeInstalls(database, 250);
+  const firstWorker = await startWorker(dependencies);
+  pushGateways.ios.sendMessage.mockImplementationOnce(async () => {
+    void firstWorker.stop();
+    return { status: 'sent' };
+  });
+  await importJson(database, { offers: [buildOffer()] });
+  await firstWorker.promise;
+
+  const secondWorker = await startWorker(dependencies);
+  await expect.poll(() => readJobs(database)).toEqual([]);
+  await secondWorker.stop();
+
+  expect(getSentTokens(pushGateways.ios)).toEqual(tokens);
+});
