@@ -58,6 +58,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // A cloud backup would copy the user's data and the install id off the device.
+    allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

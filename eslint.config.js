@@ -48,5 +48,6 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
 ]);

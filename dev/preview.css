@@ -7,3 +7,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone swaps "left" for "right" in a mirrored layout; react-native-web does not. */
+[dir='rtl'] [style*='text-align: left'] {
+  text-align: right !important;
+}

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { StorageBanner } from '@/components/StorageBanner';
+import { StorageErrorFrame } from '@/components/StorageErrorFrame';
 import { ToastHost } from '@/components/ToastHost';
 import { SettingsThemeProvider } from '@/features/settings/components/SettingsThemeProvider';
 import { BackgroundSync } from '@/lifecycle/BackgroundSync';
@@ -21,9 +21,10 @@ export function App({ services }: { services: Services }): ReactNode {
             <StartupGate>
               <ErrorBoundary>
                 <BackgroundSync />
-                <RootNavigator />
+                <StorageErrorFrame>
+                  <RootNavigator />
+                </StorageErrorFrame>
               </ErrorBoundary>
-              <StorageBanner />
               <ToastHost />
             </StartupGate>
           </SettingsThemeProvider>

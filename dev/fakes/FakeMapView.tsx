@@ -3,10 +3,13 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { G, Path, Svg } from 'react-native-svg';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import worldAtlas from 'world-atlas/countries-110m.json';
+import worldAtlas from 'world-atlas/countries-50m.json';
 
 import type { MapViewProps } from '@/services/types';
 import { useAppTheme } from '@/theme';
+
+const LIGHT_COLORS = { sea: '#CFE4F3', land: '#F1F1E7', border: '#CBCDBD' };
+const DARK_COLORS = { sea: '#12222F', land: '#26302B', border: '#45524B' };
 
 /** The Web Mercator y coordinate in degrees, increasing southwards. */
 function projectLatitude(lat: number): number {
@@ -22,7 +25,12 @@ function buildOutlinePath(): string {
   // Russia's outline crosses the antimeridian.
   const toPoint = ([lng = 0, lat = 0]: number[]): string =>
     `${lng < -169 ? lng + 360 : lng} ${projectLatitude(lat)}`;
-  return rings.map((ring) => `M${ring.map(toPoint).join('L')}Z`).join('');
+  const isNearEurope = ([lng = 0, lat = 0]: number[]): boolean =>
+    lng > -30 && lng < 70 && lat > -40;
+  return rings
+    .filter((ring) => ring.some(isNearEurope))
+    .map((ring) => `M${ring.map(toPoint).join('L')}Z`)
+    .join('');
 }
 
 /** Places the app's markers over static country outlines. It zooms on request but does not pan. */
@@ -33,7 +41,7 @@ export function FakeMapView({
   onRegionChangeComplete,
   onBackgroundPress,
 }: MapViewProps): ReactNode {
-  const { colors } = useAppTheme();
+  const colors = useAppTheme().isDark ? DARK_COLORS : LIGHT_COLORS;
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(1);
   const [region, setRegion] = useState(initialRegion);
@@ -53,7 +61,7 @@ export function FakeMapView({
 
   return (
     <View
-      style={[styles.map, { backgroundColor: colors.infoContainer }]}
+      style={[styles.map, { backgroundColor: colors.sea }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Pressable
@@ -65,9 +73,9 @@ export function FakeMapView({
           <G transform={`translate(${toX(0)} ${toY(0)}) scale(${scale})`}>
             <Path
               d={outlinePath}
-              fill={colors.surface}
-              stroke={colors.controlTrack}
-              strokeWidth={0.4 / scale}
+              fill={colors.land}
+              stroke={colors.border}
+              strokeWidth={0.8 / scale}
             />
           </G>
         </Svg>

@@ -32,7 +32,8 @@ export function AppText({
       {...textProps}
       style={[
         getTextStyle(variant, isArabic),
-        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        // React Native reads "left" as the start edge of the layout.
+        { color: colors[color], textAlign: 'left', writingDirection: isRtl ? 'rtl' : 'ltr' },
         style,
       ]}
     >

@@ -8,7 +8,11 @@ import { IconButton } from './IconButton';
 export function BackButton(): ReactNode {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  return (
-    <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-  );
+
+  function goBack(): void {
+    // The second tap of a double tap would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
 }

@@ -34,10 +34,10 @@ export function Banner({
   useAnnouncement(title);
 
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View accessible role="alert" style={styles.texts}>
           <AppText variant="label" color={foreground} style={layout.shrink}>
             {title}
           </AppText>

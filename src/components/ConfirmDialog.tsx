@@ -40,7 +40,11 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.backdrop}>
-        <Card role="alertdialog" aria-modal style={styles.dialog}>
+        <Card
+          role="alertdialog"
+          aria-modal
+          style={[styles.dialog, { borderColor: colors.outline }]}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -57,6 +61,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   backdrop: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl, paddingVertical: 64 },
-  dialog: { gap: spacing.sm, padding: spacing.xl, borderRadius: radius.sheet },
+  dialog: { gap: spacing.sm, padding: spacing.xl, borderWidth: 1, borderRadius: radius.sheet },
   message: { marginBottom: spacing.md },
 });

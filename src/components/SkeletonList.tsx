@@ -11,7 +11,13 @@ const PLACEHOLDER_COUNT = 7;
 
 export type SkeletonShape = 'imageCard' | 'avatarRow';
 
-export function SkeletonList({ shape }: { shape: SkeletonShape }): ReactNode {
+interface Props {
+  shape: SkeletonShape;
+  /** True inside a container that already has the screen margin. */
+  isInline?: boolean;
+}
+
+export function SkeletonList({ shape, isInline = false }: Props): ReactNode {
   const { t } = useLocalization();
   const fillStyle = { backgroundColor: useAppTheme().colors.surfaceVariant };
 
@@ -26,7 +32,7 @@ export function SkeletonList({ shape }: { shape: SkeletonShape }): ReactNode {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[layout.scrollContent, styles.list, { opacity }]}
+      style={[layout.scrollContent, styles.list, isInline && styles.inlineList, { opacity }]}
     >
       {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
         <Card key={index}>
@@ -46,6 +52,7 @@ export function SkeletonList({ shape }: { shape: SkeletonShape }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1, flexBasis: 0, overflow: 'hidden' },
+  inlineList: { paddingHorizontal: 0 },
   image: { height: 128 },
   body: { padding: spacing.lg },
   avatar: { width: 48, height: 48, borderRadius: radius.full },

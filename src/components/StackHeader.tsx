@@ -26,6 +26,6 @@ export function StackHeader({ title, action }: { title?: string; action?: ReactN
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  header: { justifyContent: 'space-between' },
   action: { flexDirection: 'row', minWidth: TOUCH_TARGET_SIZE, gap: spacing.sm },
 });

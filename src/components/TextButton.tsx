@@ -30,5 +30,10 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, maxWidth: '100%' },
+  button: {
+    justifyContent: 'flex-end',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+  },
 });

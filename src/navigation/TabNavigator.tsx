@@ -68,6 +68,8 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarBadgeStyle: {
           fontFamily: getTextStyle('tabLabel', false).fontFamily,
+          top: -2,
+          end: -12,
           fontSize: 11,
           color: colors.onDark,
           backgroundColor: colors.alert,

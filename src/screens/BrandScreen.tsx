@@ -18,7 +18,6 @@ import { getBrandCentres, getBrandOffers } from '@/features/catalogue/utils/sele
 import { CentreRow } from '@/features/centres/components/CentreRow';
 import { useSortedCentres } from '@/features/centres/hooks/useSortedCentres';
 import { OfferRow } from '@/features/offers/components/OfferRow';
-import { useBrandOfferSummary } from '@/features/offers/hooks/useBrandOfferSummary';
 import { getCurrentOffers, isOfferNew, sortByEndDate } from '@/features/offers/utils/offerState';
 import { useLocalization } from '@/i18n';
 import { layout } from '@/theme';
@@ -34,13 +33,13 @@ function BrandDetail({ brand }: { brand: Brand }): ReactNode {
   const clock = useClockStore();
   const refreshControl = useRefreshControl();
   const previousSeenAt = useBrandVisit(brand.id);
-  const offerSummary = useBrandOfferSummary(brand.id);
   const centres = useSortedCentres(getBrandCentres(catalogue, brand.id));
   const [tab, setTab] = useState<'offers' | 'centres'>('offers');
 
   const wasNew = (offer: Offer): boolean => isOfferNew(offer, previousSeenAt, clock);
   const currentOffers = getCurrentOffers(getBrandOffers(catalogue, brand.id), clock.todayDate);
   const offers = moveToFront(sortByEndDate(currentOffers, clock.todayDate), wasNew);
+  const newOfferCount = offers.filter(wasNew).length;
   const items: (Offer | Centre)[] = tab === 'offers' ? offers : centres;
 
   function renderItem(item: Offer | Centre): ReactElement {
@@ -61,7 +60,9 @@ function BrandDetail({ brand }: { brand: Brand }): ReactNode {
         <View style={layout.textColumn}>
           <AppText variant="row">{describeCategories(brand, localization) || brand.name}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {offerSummary}
+            {newOfferCount > 0
+              ? t('brands.newCount', { count: newOfferCount })
+              : t('home.noNewTitle')}
           </AppText>
         </View>
         <FollowButton brand={brand} />

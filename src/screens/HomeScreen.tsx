@@ -6,7 +6,8 @@ import { useHasCatalogue } from '@/features/catalogue/catalogueStore';
 import { CatalogueBanner } from '@/features/catalogue/components/CatalogueBanner';
 import { CataloguePlaceholder } from '@/features/catalogue/components/CataloguePlaceholder';
 import { useRefreshControl } from '@/features/catalogue/hooks/useRefreshControl';
-import { CentresSection } from '@/features/home/components/CentresSection';
+import { ExploreCentresSection } from '@/features/home/components/ExploreCentresSection';
+import { FavouriteCentresSection } from '@/features/home/components/FavouriteCentresSection';
 import { FollowedBrandsSection } from '@/features/home/components/FollowedBrandsSection';
 import { GreetingHeader } from '@/features/home/components/GreetingHeader';
 import { OfferCollectionSection } from '@/features/home/components/OfferCollectionSection';
@@ -24,9 +25,10 @@ export function HomeScreen(): ReactNode {
         <CatalogueBanner />
         <FollowedBrandsSection />
         <UpcomingTrips />
-        <CentresSection />
+        <FavouriteCentresSection />
         <OfferCollectionSection collection="endingSoon" />
         <OfferCollectionSection collection="justAdded" />
+        <ExploreCentresSection />
         {!hasCatalogue && <CataloguePlaceholder shape="imageCard" isInline />}
       </ScrollView>
     </Screen>

@@ -19,10 +19,13 @@ export function groupBy<Item>(
 }
 
 /** Moves the items that match `predicate` to the front and keeps the order within both parts. */
-export function moveToFront<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
+export function moveToFront<Item>(
+  items: Item[],
+  predicate: (item: Item, index: number) => boolean,
+): Item[] {
   const matchingItems: Item[] = [];
   const otherItems: Item[] = [];
-  for (const item of items) (predicate(item) ? matchingItems : otherItems).push(item);
+  items.forEach((item, index) => (predicate(item, index) ? matchingItems : otherItems).push(item));
   return matchingItems.concat(otherItems);
 }
 

@@ -66,7 +66,7 @@ async function storeCatalogue(version: CatalogueVersion): Promise<void> {
   }
 }
 
-async function downloadChanges(api: ApiClient): Promise<boolean> {
+async function downloadChanges(api: Pick<ApiClient, 'fetchFeed'>): Promise<boolean> {
   const { catalogue, cursor } = useCatalogueStore.getState();
   try {
     const feed = await api.fetchFeed(cursor);
@@ -86,7 +86,7 @@ async function downloadChanges(api: ApiClient): Promise<boolean> {
 }
 
 /** Resolves to false, and keeps the catalogue, on failure. Concurrent calls share one request. */
-export function refreshCatalogue(api: ApiClient): Promise<boolean> {
+export function refreshCatalogue(api: Pick<ApiClient, 'fetchFeed'>): Promise<boolean> {
   const pendingRefresh = useCatalogueStore.getState().pendingRefresh ?? downloadChanges(api);
   useCatalogueStore.setState({ pendingRefresh });
   return pendingRefresh;

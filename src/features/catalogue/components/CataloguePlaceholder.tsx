@@ -23,7 +23,7 @@ export function CataloguePlaceholder({ shape, isInline = false }: Props): ReactN
   const isRefreshing = useCatalogueStore((state) => state.pendingRefresh !== null);
   const hasRefreshFailed = useCatalogueStore((state) => state.hasRefreshFailed);
   const isFirstDownloadDue = !useHasCatalogue() && isConnected && !hasRefreshFailed;
-  if (isRefreshing || isFirstDownloadDue) return <SkeletonList shape={shape} />;
+  if (isRefreshing || isFirstDownloadDue) return <SkeletonList shape={shape} isInline={isInline} />;
 
   const OfflineState = isInline ? EmptyCard : ScreenState;
   return (

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import type { Feed, Offer } from '@/api/types';
 import { groupBy } from '@/utils/collections';
 
@@ -43,7 +45,7 @@ export function applyFeed(catalogue: Catalogue, feed: Feed): Catalogue {
   const base = feed.isFullSnapshot ? EMPTY_CATALOGUE : catalogue;
   const { deletedIds } = feed;
 
-  return {
+  const result = {
     countries: applyChanges(base.countries, feed.countries, deletedIds.countries, getCountryKey),
     brands: applyChanges(base.brands, feed.brands, deletedIds.brands, getId),
     centres: applyChanges(base.centres, feed.centres, deletedIds.centres, getId),
@@ -61,4 +63,6 @@ export function applyFeed(catalogue: Catalogue, feed: Feed): Catalogue {
       getTranslationKey,
     ),
   };
+  // An unchanged catalogue keeps its identity, so no screen re-renders and no index is rebuilt.
+  return shallow(result, catalogue) ? catalogue : result;
 }

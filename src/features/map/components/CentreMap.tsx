@@ -11,7 +11,7 @@ import { useIsOffline } from '@/utils/networkStore';
 import { fitRegion } from '../utils/mapRegion';
 import { ClusteredMap } from './ClusteredMap';
 
-const NEAREST_CENTRE_COUNT = 5;
+const NEAREST_CENTRE_COUNT = 8;
 
 interface Props {
   /** At least one centre. */

@@ -14,9 +14,6 @@ import { createClusterer, type Cluster } from '../utils/clusters';
 import { getRegionAtZoom, getZoom } from '../utils/mapRegion';
 import { MapPin } from './MapPin';
 
-// Keeps a rounding error in the native map from ending the animation just below the target zoom.
-const ZOOM_MARGIN = 0.4;
-
 interface Props {
   MapView: ComponentType<MapViewProps>;
   centres: Centre[];
@@ -31,6 +28,7 @@ export function ClusteredMap({ MapView, centres, initialRegion }: Props): ReactN
   const [region, setRegion] = useState(initialRegion);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const getMapItems = useMemo(() => createClusterer(centres), [centres]);
+  const zoom = getZoom(region, width);
   const selectedCentre = centres.find((centre) => centre.id === selectedId);
 
   function toClusterMarker({
@@ -46,8 +44,7 @@ export function ClusteredMap({ MapView, centres, initialRegion }: Props): ReactN
       content: <MapPin countLabel={formatNumber(centreCount)} />,
       onPress: () => {
         setSelectedId(null);
-        const zoom = expansionZoom + ZOOM_MARGIN;
-        mapRef.current?.animateToRegion(getRegionAtZoom(position, zoom, width));
+        mapRef.current?.animateToRegion(getRegionAtZoom(position, expansionZoom, width));
       },
     };
   }
@@ -59,11 +56,15 @@ export function ClusteredMap({ MapView, centres, initialRegion }: Props): ReactN
       position: { lat, lng },
       label: name,
       content: <MapPin isSelected={isSelected} />,
-      onPress: () => setSelectedId(id),
+      onPress: () => {
+        setSelectedId(id);
+        // Centring the pin keeps it clear of the preview sheet.
+        mapRef.current?.animateToRegion(getRegionAtZoom({ lat, lng }, zoom, width));
+      },
     };
   }
 
-  const markers = getMapItems(getZoom(region, width)).map((item) =>
+  const markers = getMapItems(Math.round(zoom)).map((item) =>
     'clusterId' in item ? toClusterMarker(item) : toCentreMarker(item),
   );
 
@@ -78,7 +79,7 @@ export function ClusteredMap({ MapView, centres, initialRegion }: Props): ReactN
       />
       {selectedCentre && (
         <Sheet onClose={() => setSelectedId(null)}>
-          <CentreSummary centre={selectedCentre} artworkSize={80} />
+          <CentreSummary centre={selectedCentre} artworkSize={72} />
           <Button
             label={t('map.viewCentre')}
             onPress={() => openScreen('CentreDetail', { centreId: selectedCentre.id })}

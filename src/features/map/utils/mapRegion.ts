@@ -24,7 +24,7 @@ export function getZoom(region: MapRegion, mapWidth: number): number {
   // Android reports a negative delta when the map spans the antimeridian.
   const { longitudeDelta } = region;
   const visibleDegrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  return Math.floor(Math.log2((360 * mapWidth) / (TILE_SIZE * visibleDegrees)));
+  return Math.log2((360 * mapWidth) / (TILE_SIZE * visibleDegrees));
 }
 
 /** The region is much wider than it is high, so its width alone determines the zoom. */

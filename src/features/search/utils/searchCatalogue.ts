@@ -34,6 +34,11 @@ function searchEntries<Item>(entries: SearchEntry<Item>[], terms: string[]): Ite
   return ranked.map((entry) => entry.item);
 }
 
+/** Moves each centre's first offer forward, so that one centre does not fill the first screen. */
+function spreadAcrossCentres(offers: Offer[]): Offer[] {
+  return moveToFront(offers, (offer, index) => offer.centreId !== offers[index - 1]?.centreId);
+}
+
 /** Each term can match the title, the brand or the centre. Brand name matches rank first. */
 function searchOffers(groups: OfferGroup[], terms: string[], todayDate: string): Offer[] {
   const brandMatches: Offer[] = [];
@@ -48,7 +53,7 @@ function searchOffers(groups: OfferGroup[], terms: string[], todayDate: string):
       }
     }
   }
-  return brandMatches.concat(otherMatches);
+  return spreadAcrossCentres(brandMatches).concat(spreadAcrossCentres(otherMatches));
 }
 
 export function searchCatalogue(

@@ -65,5 +65,5 @@ export function RefundCard({ rule, estimate, deadlineDate }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
-  titleRow: { minHeight: 24, alignContent: 'center' },
+  titleRow: { minHeight: 24, rowGap: spacing.xs, alignContent: 'center' },
 });

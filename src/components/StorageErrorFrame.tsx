@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/i18n';
 import { useStorageStatusStore } from '@/storage/storageStatusStore';
@@ -7,12 +8,13 @@ import { flushWrites } from '@/storage/writeValue';
 import { Banner } from './Banner';
 import { Footer } from './Footer';
 
-/** Stays below every screen until an unsaved change is stored or a corrupt value is acknowledged. */
-export function StorageBanner(): ReactNode {
+/** Shows a banner below every screen until a failed write succeeds or a corrupt value is acknowledged. */
+export function StorageErrorFrame({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
   const { t } = useLocalization();
   const hasFailedWrite = useStorageStatusStore((state) => state.hasFailedWrite);
   const hasCorruptValue = useStorageStatusStore((state) => state.hasCorruptValue);
-  if (!hasFailedWrite && !hasCorruptValue) return null;
+  const hasBanner = hasFailedWrite || hasCorruptValue;
 
   const content = hasFailedWrite
     ? {
@@ -27,8 +29,15 @@ export function StorageBanner(): ReactNode {
       };
 
   return (
-    <Footer>
-      <Banner icon="alert-circle" tone="error" {...content} />
-    </Footer>
+    <>
+      <SafeAreaInsetsContext value={hasBanner ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {hasBanner && (
+        <Footer>
+          <Banner icon="alert-circle" tone="error" {...content} />
+        </Footer>
+      )}
+    </>
   );
 }

@@ -7,7 +7,6 @@ import { useCatalogue } from '@/features/catalogue/catalogueStore';
 import type { Catalogue } from '@/features/catalogue/types';
 import { getAllCentres, getCentreOffers } from '@/features/catalogue/utils/selectors';
 import { CentreCarousel } from '@/features/centres/components/CentreCarousel';
-import { useFavouriteCentres } from '@/features/centres/favouriteCentreStore';
 import { useLocalization } from '@/i18n';
 
 function sortCentresByOfferCount(catalogue: Catalogue): Centre[] {
@@ -17,30 +16,18 @@ function sortCentresByOfferCount(catalogue: Catalogue): Centre[] {
   );
 }
 
-/** Shows the favourite centres, or the centres with the most offers until there is one. */
-export function CentresSection(): ReactNode {
+export function ExploreCentresSection(): ReactNode {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const catalogue = useCatalogue();
-  const favouriteCentres = useFavouriteCentres();
-  const hasFavourites = favouriteCentres.length > 0;
-  const centres = hasFavourites ? favouriteCentres : sortCentresByOfferCount(catalogue);
+  const centres = sortCentresByOfferCount(useCatalogue());
   if (centres.length === 0) return null;
 
-  function showAll(): void {
-    navigation.navigate(
-      'Tabs',
-      hasFavourites
-        ? { screen: 'Favorites', params: { segment: 'centres' } }
-        : { screen: 'Centres' },
-    );
-  }
-
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Centres' }),
+  };
   return (
-    <Section
-      title={t(hasFavourites ? 'home.favouriteCentres' : 'home.exploreCentres')}
-      action={{ label: t('common.seeAll'), onPress: showAll }}
-    >
+    <Section title={t('home.exploreCentres')} action={seeAllAction}>
       <CentreCarousel centres={centres} />
     </Section>
   );
