@@ -1,0 +1,66 @@
+import { test } from '../AppDriver';
+
+test('First launch', async ({ app }) => {
+  await app.launch();
+  await app.capture('home-first-launch');
+  for (const segment of ['offers', 'centres', 'brands', 'trips']) {
+    await app.openFavorites(segment);
+    await app.capture(`favorites-${segment}-empty`);
+  }
+});
+
+test('First download', async ({ app, page }) => {
+  await page.route('**/catalogue*', () => undefined);
+  await app.restart();
+  await app.capture('home-loading');
+  await app.openTab('centres');
+  await app.capture('centres-loading');
+});
+
+test('First launch without a connection', async ({ app }) => {
+  await app.blockApi();
+  await app.restart();
+  await app.goOffline('catalogue.offlineMessage');
+  await app.capture('home-offline');
+  await app.openTab('centres');
+  await app.capture('centres-offline');
+});
+
+test('Location denied', async ({ app }) => {
+  await app.launch();
+  await app.updateFakes({ location: { result: { failure: 'blocked' } } });
+  await app.openTab('centres');
+  await app.press(app.t('nearMe.label'));
+  await app.capture('centres-location-blocked');
+});
+
+test('Map without a connection', async ({ app }) => {
+  await app.launch();
+  await app.openTab('centres');
+  await app.goOffline();
+  await app.press(app.t('centres.map'), 'tab');
+  await app.capture('map-offline');
+});
+
+test('Centres with little data', async ({ app }) => {
+  await app.launch();
+  await app.openCentre('Killarney Outlet Centre');
+  await app.capture('centre-empty');
+  await app.restart();
+  await app.openCentre('Bicester Village');
+  await app.capture('centre-no-tax-free');
+});
+
+test('Link to an unknown offer', async ({ app, page }) => {
+  await app.launch();
+  await page.goto('/offers/unknown');
+  await app.getByText(app.t('catalogue.missingTitle')).waitFor();
+  await app.capture('offer-missing');
+});
+
+test('Corrupt stored value', async ({ app, page }) => {
+  await app.launch();
+  await page.evaluate(() => localStorage.setItem('user:trips', '{"state":'));
+  await app.restart();
+  await app.capture('storage-corrupt');
+});
