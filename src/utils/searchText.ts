@@ -34,7 +34,8 @@ export function createSearchKey(texts: string[]): string {
   const text = texts.join(' ');
   // People also type "gstar" for "G-Star" and "Muenchen" for "München".
   const alternativeSpelling = text.replace(/-/g, '').replace(/[äöü]/gi, '$&e');
-  const words = new Set(toNormalizedWords(`${text} ${alternativeSpelling}`));
+  const spellings = alternativeSpelling === text ? text : `${text} ${alternativeSpelling}`;
+  const words = new Set(toNormalizedWords(spellings));
   return ` ${[...words].join(' ')}`;
 }
 

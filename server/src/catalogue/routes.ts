@@ -1,6 +1,5 @@
 import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
 import { accepts } from 'hono/accepts';
-import { etag } from 'hono/etag';
 
 import type { Database } from '../db/client.ts';
 import { createRouter } from '../http/createRouter.ts';
@@ -12,7 +11,6 @@ export const catalogueRoute = createRoute({
   method: 'get',
   path: '/catalogue',
   operationId: 'getCatalogue',
-  middleware: etag(),
   request: {
     query: z.object({
       since: instantSchema.optional().describe('The `updatedAt` of an earlier response.'),
@@ -41,13 +39,17 @@ export function createCatalogueRouter(database: Database): OpenAPIHono {
       Vary: 'Accept-Encoding',
       ETag: feed.etag,
     };
+    if (context.req.header('If-None-Match')?.includes(feed.etag)) {
+      return new Response(null, { status: 304, headers });
+    }
+
     const encoding = accepts(context, {
       header: 'Accept-Encoding',
       supports: ['gzip'],
       default: 'identity',
     });
     return encoding === 'gzip'
-      ? context.body(feed.gzipBody, 200, { ...headers, 'Content-Encoding': 'gzip' })
-      : context.body(feed.jsonBody, 200, headers);
+      ? new Response(feed.gzipBody, { headers: { ...headers, 'Content-Encoding': 'gzip' } })
+      : new Response(feed.jsonBody, { headers });
   });
 }
