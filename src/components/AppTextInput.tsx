@@ -33,6 +33,7 @@ export function AppTextInput({ variant = 'input', style, ...inputProps }: Props)
       style={[
         styles.input,
         { fontFamily, fontSize, color: colors.onSurface, textAlign: isRtl ? 'right' : 'left' },
+        isArabic && styles.arabicText,
         style,
       ]}
     />
@@ -41,4 +42,5 @@ export function AppTextInput({ variant = 'input', style, ...inputProps }: Props)
 
 const styles = StyleSheet.create({
   input: { minWidth: 0, minHeight: TOUCH_TARGET_SIZE, padding: 0 },
+  arabicText: { writingDirection: 'rtl' },
 });

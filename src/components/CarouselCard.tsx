@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 import { Card } from './Card';
 import { Touchable } from './Touchable';
 
-const BASE_WIDTH = 208;
+const BASE_WIDTH = 224;
 const MAX_WIDTH_SCALE = 1.35;
 
 interface Props {

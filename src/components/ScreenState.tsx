@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout, radius, shadows, spacing, useAppTheme } from '@/theme';
 import type { Action } from '@/utils/feedback';
+import { useIsCompactLayout } from '@/utils/useIsCompactLayout';
 
 import { AppText } from './AppText';
 import { Artwork } from './Artwork';
@@ -19,10 +20,11 @@ export interface ScreenStateProps {
 /** An empty, offline or error state that fills the screen. */
 export function ScreenState({ icon, title, message, action }: ScreenStateProps): ReactNode {
   const { colors } = useAppTheme();
+  const isCompact = useIsCompactLayout();
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Artwork hashKey={icon} style={styles.artwork} />
+      <Artwork hashKey={icon} style={[styles.artwork, isCompact && styles.compactArtwork]} />
       <View style={[layout.centered, styles.icon, { backgroundColor: colors.surface }]}>
         <Icon name={icon} size={28} color="primary" />
       </View>
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     borderTopStartRadius: 110,
     borderTopEndRadius: 110,
   },
+  compactArtwork: { width: 156, height: 104, borderTopStartRadius: 78, borderTopEndRadius: 78 },
   icon: {
     width: 56,
     height: 56,

@@ -25,12 +25,10 @@ function CentreTile({ centre }: { centre: Centre }): ReactNode {
       image={<Artwork hashKey={centre.id} style={styles.artwork} />}
       onPress={() => openScreen('CentreDetail', { centreId: centre.id })}
     >
-      <AppText variant="label" numberOfLines={1}>
-        {centre.name}
-      </AppText>
+      <AppText variant="label">{centre.name}</AppText>
       <View style={layout.inline}>
         <Flag countryCode={centre.countryCode} width={15} />
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1} style={layout.shrink}>
+        <AppText variant="caption" color="onSurfaceVariant" style={layout.shrink}>
           {joinLabels([translateText(centre.city), count > 0 && t('offers.count', { count })])}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Offer } from '@/api/types';
 import { AppText } from '@/components/AppText';
@@ -16,6 +16,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
   const { t } = useLocalization();
   const openScreen = useOpenScreen();
   const { brand, centreName, title, discountText, timingBadge, isNew } = useOfferView(offer);
+  const lineCount = useWindowDimensions().fontScale > 1 ? 3 : 1;
 
   return (
     <CarouselCard
@@ -33,15 +34,15 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
       }
     >
       <View style={layout.inline}>
-        <AppText variant="row" numberOfLines={1} style={layout.fill}>
+        <AppText variant="row" numberOfLines={lineCount} style={layout.fill}>
           {brand.name}
         </AppText>
         {isNew && <Badge label={t('offers.new')} tone="primary" />}
       </View>
-      <AppText variant="caption" numberOfLines={1}>
+      <AppText variant="caption" numberOfLines={lineCount}>
         {title}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={lineCount}>
         {centreName}
       </AppText>
     </CarouselCard>

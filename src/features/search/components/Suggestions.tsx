@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import type { Brand } from '@/api/types';
 import { FormScrollView } from '@/components/FormScrollView';
@@ -12,6 +12,8 @@ import { getBrandOffers } from '@/features/catalogue/utils/selectors';
 import { CentreCarousel } from '@/features/centres/components/CentreCarousel';
 import { useViewedCentreStore } from '@/features/catalogue/viewedCentreStore';
 import { useLocalization } from '@/i18n';
+
+import { getSearchIndex } from '../utils/searchIndex';
 
 const SUGGESTED_BRAND_COUNT = 12;
 
@@ -33,6 +35,11 @@ export function Suggestions(): ReactNode {
   const centres = viewedCentres.flatMap(({ centreId }) => catalogue.centres.get(centreId) ?? []);
   // Computed once, so that a row stays in the list when the user follows its brand.
   const [brands] = useState(() => getSuggestedBrands(catalogue));
+
+  // Builds the index while the keyboard opens, instead of on the first keystroke.
+  useEffect(() => {
+    getSearchIndex(catalogue);
+  }, [catalogue]);
 
   return (
     <FormScrollView>

@@ -1,13 +1,34 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { useLocalization } from '@/i18n';
 import { layout } from '@/theme';
+
+interface AboutItemProps {
+  icon: IconName;
+  title: string;
+  text: string;
+}
+
+function AboutItem({ icon, title, text }: AboutItemProps): ReactNode {
+  return (
+    <View style={[layout.tightStack, styles.item]}>
+      <View style={layout.row}>
+        <IconTile icon={icon} />
+        <AppText variant="row" style={layout.fill}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color="onSurfaceVariant">{text}</AppText>
+    </View>
+  );
+}
 
 export function AboutSection(): ReactNode {
   const { t } = useLocalization();
@@ -15,15 +36,15 @@ export function AboutSection(): ReactNode {
   return (
     <Section title={t('settings.about')}>
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon="lock-closed-outline" />}
+        <AboutItem
+          icon="lock-closed-outline"
           title={t('settings.privacyTitle')}
-          subtitle={t('settings.privacyText')}
+          text={t('settings.privacyText')}
         />
-        <ListRow
-          leading={<IconTile icon="library-outline" />}
+        <AboutItem
+          icon="library-outline"
           title={t('settings.creditsTitle')}
-          subtitle={t('settings.creditsText')}
+          text={t('settings.creditsText')}
         />
       </RowGroup>
       <AppText variant="caption" color="onSurfaceVariant" style={layout.centeredText}>
@@ -32,3 +53,7 @@ export function AboutSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { padding: 14 },
+});
