@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout, spacing } from '@/theme';
 import { useIsCompactLayout } from '@/utils/useIsCompactLayout';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+
+// The action wraps below the content if the content would be narrower than this.
+const MIN_CONTENT_WIDTH = 170;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
@@ -34,6 +37,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const isCompact = useIsCompactLayout();
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   const chevron = <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />;
   const content = (
     <>
@@ -55,7 +59,12 @@ export function ListRow({
       {trailing ?? (onPress && !action && chevron)}
     </>
   );
-  const contentStyle = [layout.row, styles.content, isCompact && styles.compactContent];
+  const contentStyle = [
+    layout.row,
+    styles.content,
+    { flexBasis },
+    isCompact && styles.compactContent,
+  ];
 
   return (
     <View style={styles.row}>
@@ -73,11 +82,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  // The action wraps below the content when the content would get less than its basis.
   content: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 170,
+    maxWidth: '100%',
     minHeight: 50,
     paddingHorizontal: 14,
     paddingVertical: 10,

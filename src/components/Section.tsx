@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '@/i18n';
 import { layout, TOUCH_TARGET_SIZE } from '@/theme';
@@ -7,6 +7,9 @@ import type { Action } from '@/utils/feedback';
 
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+
+// The action wraps below the title if the title would be narrower than this.
+const MIN_TITLE_WIDTH = 140;
 
 interface Props {
   title: string;
@@ -17,11 +20,12 @@ interface Props {
 
 export function Section({ title, detail, action, children }: Props): ReactNode {
   const { joinLabels } = useLocalization();
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View>
       <View style={[layout.spread, styles.header]}>
-        <View style={[layout.wrap, styles.title]}>
+        <View style={[layout.wrap, styles.title, { flexBasis }]}>
           <AppText role="heading" variant="section" style={layout.shrink}>
             {title}
           </AppText>
@@ -40,5 +44,5 @@ export function Section({ title, detail, action, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'baseline', rowGap: 0 },
+  title: { flexGrow: 1, maxWidth: '100%', alignItems: 'baseline', rowGap: 0 },
 });
