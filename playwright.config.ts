@@ -57,6 +57,7 @@ export default defineConfig({
         CI: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_API_PORT: SERVER_PORT,
       },
       url: `http://localhost:${PREVIEW_PORT}`,

@@ -6,7 +6,12 @@ const SERVER_PORT = process.env.PORT ?? '3000';
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
-const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: SERVER_PORT };
+const expoEnv = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_PUBLIC_API_PORT: SERVER_PORT,
+};
 const lanInterface = Object.values(networkInterfaces())
   .flat()
   .find((item) => item?.family === 'IPv4' && !item.internal);

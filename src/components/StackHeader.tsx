@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing, TOUCH_TARGET_SIZE } from '@/theme';
+import { getMaxFontScale, layout, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
@@ -15,6 +15,7 @@ export function StackHeader({ title, action }: { title?: string; action?: ReactN
           role="heading"
           variant="section"
           numberOfLines={2}
+          maxFontSizeMultiplier={getMaxFontScale('title')}
           style={[layout.fill, layout.centeredText]}
         >
           {title}

@@ -55,7 +55,6 @@ export function RootNavigator(): ReactNode {
       theme={theme}
       direction={isRtl ? 'rtl' : 'ltr'}
       linking={linking}
-      documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

@@ -12,7 +12,7 @@ export const linking: LinkingOptions<StackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       CentreDetail: 'centres/:centreId',
-      OfferDetail: { path: 'offers/:offerId', parse: { wasNew: (text) => text === 'true' } },
+      OfferDetail: 'offers/:offerId',
       Brand: 'brands/:brandId',
     },
   },

@@ -6,9 +6,7 @@ import { FORMAT_VERSION, migrateStoredState } from './migrations';
 import { readStoredState } from './readStoredState';
 import { writeValue } from './writeValue';
 
-export type PersistedStore<State> = UseBoundStore<
-  Mutate<StoreApi<State>, [['zustand/persist', State]]>
->;
+type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', State]]>>;
 
 /** Creates a store that mirrors its state to AsyncStorage. `loadStoredData` hydrates it. */
 export function createPersistedStore<State extends object>(

@@ -2,7 +2,7 @@ import { createContext, use, useMemo, type ReactNode } from 'react';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface AppTheme {
+interface AppTheme {
   colors: Colors;
   isDark: boolean;
   isRtl: boolean;

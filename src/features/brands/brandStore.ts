@@ -9,7 +9,7 @@ export interface FollowedBrand {
   notify: boolean;
 }
 
-export interface BrandVisit {
+interface BrandVisit {
   brandId: string;
   lastSeenAt: string;
 }

@@ -5,7 +5,7 @@ import type { Language } from '@/i18n/languages';
 import { createPersistedStore } from '@/storage/createPersistedStore';
 import { upsertBy } from '@/utils/collections';
 
-export interface Subscription {
+interface Subscription {
   brandId: string;
   /** What the server last confirmed. Null after a request whose outcome is unknown. */
   confirmed: { token: string; language: Language } | null;

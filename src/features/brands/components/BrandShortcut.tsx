@@ -42,7 +42,7 @@ export function BrandShortcut({ brand, newOfferCount }: Props): ReactNode {
           </View>
         )}
       </View>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <AppText variant="caption" color="onSurfaceVariant" style={layout.centeredText}>
         {brand.name}
       </AppText>
     </Touchable>

@@ -5,7 +5,7 @@ import { useLocalization } from '@/i18n';
 import { useCatalogue } from '../catalogueStore';
 import { getCountryName, translateFeedText } from '../utils/selectors';
 
-export interface FeedText {
+interface FeedText {
   translateText: (text: string) => string;
   translateCountry: (countryCode: string) => string;
 }

@@ -3,7 +3,7 @@ import type { NotificationPermission } from '@/services/types';
 
 import { usePermissionStore } from '../permissionStore';
 
-export type NotificationAccess = NotificationPermission | 'switchedOff' | 'unknown';
+type NotificationAccess = NotificationPermission | 'switchedOff' | 'unknown';
 
 /** The reasons for which the app cannot show a notification. */
 export type NotificationBlocker = Exclude<NotificationAccess, 'granted' | 'unknown'>;

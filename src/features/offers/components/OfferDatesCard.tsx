@@ -66,5 +66,5 @@ export function OfferDatesCard({ offer }: { offer: Offer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  endDate: { alignItems: 'flex-end' },
+  endDate: { alignItems: 'flex-end', marginStart: 'auto' },
 });

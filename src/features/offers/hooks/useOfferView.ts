@@ -11,7 +11,7 @@ import { useSavedOffer } from '../savedOfferStore';
 import { getOfferState, isOfferNew, type OfferState } from '../utils/offerState';
 import { getTimingBadge } from '../utils/timingBadge';
 
-export interface OfferView {
+interface OfferView {
   brand: Brand;
   centreName: string;
   title: string;

@@ -31,7 +31,7 @@ export interface OfferGroup {
   entries: { offer: Offer; titleKey: string; brandKey: string }[];
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   countries: SearchEntry<Region>[];
   cities: SearchEntry<Region>[];
   centres: SearchEntry<Centre>[];

@@ -1,6 +1,6 @@
 import type { TaxFreeRule } from '@/api/types';
 
-export type GoodsCategory = 'clothing' | 'other';
+type GoodsCategory = 'clothing' | 'other';
 
 /** Most outlet purchases are clothing, and a country's clothing terms are the lower ones. */
 export const DEFAULT_GOODS_CATEGORY: GoodsCategory = 'clothing';

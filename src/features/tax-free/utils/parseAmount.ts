@@ -4,7 +4,7 @@ export const MAX_AMOUNT = 100_000_000;
 
 export type AmountError = 'notNumeric' | 'notPositive' | 'tooLarge' | 'ambiguous' | 'tooPrecise';
 
-export type ParsedAmount = { amountMinor: number } | { error: AmountError };
+type ParsedAmount = { amountMinor: number } | { error: AmountError };
 
 const CURRENCY_NAME =
   '(?:[€₺]|euros?|eur|chf|czk|dkk|huf|nok|pln|ron|sek|try|tl|fr\\.?|kr\\.?|kč|ft|zł|lei)';
