@@ -6,6 +6,7 @@ const SERVER_PORT = process.env.PORT ?? '3000';
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
+// With these variables Expo needs no account and downloads nothing.
 const expoEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

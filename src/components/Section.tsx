@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '@/i18n';
-import { layout, TOUCH_TARGET_SIZE } from '@/theme';
+import { layout, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 import type { Action } from '@/utils/feedback';
 
 import { AppText } from './AppText';
@@ -44,5 +44,11 @@ export function Section({ title, detail, action, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center' },
-  title: { flexGrow: 1, maxWidth: '100%', alignItems: 'baseline', rowGap: 0 },
+  title: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'baseline',
+    rowGap: 0,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -45,7 +45,7 @@ export function OfferDatesCard({ offer }: { offer: Offer }): ReactNode {
           </AppText>
         </View>
         {!isCompact && <Badge {...timingBadge} />}
-        <View style={styles.endDate}>
+        <View style={[styles.endDate, isCompact && styles.compactEndDate]}>
           <AppText variant="row">{formatOfferDate(offer.endDate)}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {t('offers.lastDay')}
@@ -66,5 +66,6 @@ export function OfferDatesCard({ offer }: { offer: Offer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  endDate: { alignItems: 'flex-end', marginStart: 'auto' },
+  endDate: { alignItems: 'flex-end' },
+  compactEndDate: { marginStart: 'auto' },
 });
