@@ -97,6 +97,14 @@ describe('an active offer', () => {
   });
 });
 
+it('offers no reminder on the last day of an offer', async () => {
+  await launchApp(buildFeed({ offers: [buildOffer({ endDate: '2027-01-08' })] }));
+
+  await openOffer();
+
+  expect(getTexts(/^(Save|Remind me|Calendar|Share)$/)).toEqual(['Save', 'Calendar', 'Share']);
+});
+
 describe('a reminder set for 18 January', () => {
   beforeEach(async () => {
     storeSavedOffers(buildSavedOffer({ reminder: { customDate: '2027-01-18' } }));

@@ -5,10 +5,12 @@ import type { Offer } from '@/api/types';
 import { useLocalization } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
+import { useClockStore } from '@/utils/clockStore';
 import { showToast } from '@/utils/feedback';
 
 import { useBookmark } from '../hooks/useBookmark';
 import { useOfferView } from '../hooks/useOfferView';
+import { validateOfferReminder } from '../utils/offerReminders';
 import { ActionTile } from './ActionTile';
 
 interface Props {
@@ -24,6 +26,9 @@ export function OfferActions({ offer, hasReminder, onReminderPress }: Props): Re
   const { isSaved, toggleBookmark } = useBookmark(offer);
   const [calendarState, setCalendarState] = useState<'idle' | 'adding' | 'added'>('idle');
   const hasEnded = state === 'ended';
+  const hasTimeForReminder = useClockStore(
+    (clock) => validateOfferReminder({ daysBeforeEnd: 1 }, offer, clock) === null,
+  );
 
   const summary = t('offers.shareText', {
     brand: brand.name,
@@ -61,22 +66,22 @@ export function OfferActions({ offer, hasReminder, onReminderPress }: Props): Re
         isSelected={isSaved}
         onPress={toggleBookmark}
       />
+      {(hasReminder || (!hasEnded && hasTimeForReminder)) && (
+        <ActionTile
+          icon={hasReminder ? 'notifications' : 'notifications-outline'}
+          label={t('offerReminder.action')}
+          isSelected={hasReminder}
+          onPress={onReminderPress}
+        />
+      )}
       {!hasEnded && (
-        <>
-          <ActionTile
-            icon={hasReminder ? 'notifications' : 'notifications-outline'}
-            label={t('offerReminder.action')}
-            isSelected={hasReminder}
-            onPress={onReminderPress}
-          />
-          <ActionTile
-            icon={calendarState === 'added' ? 'checkmark-circle' : 'calendar-outline'}
-            label={t('calendar.action')}
-            isSelected={calendarState === 'added'}
-            disabled={calendarState !== 'idle'}
-            onPress={addToCalendar}
-          />
-        </>
+        <ActionTile
+          icon={calendarState === 'added' ? 'checkmark-circle' : 'calendar-outline'}
+          label={t('calendar.action')}
+          isSelected={calendarState === 'added'}
+          disabled={calendarState !== 'idle'}
+          onPress={addToCalendar}
+        />
       )}
       <ActionTile icon="share-outline" label={t('offers.share')} onPress={shareOffer} />
     </View>
