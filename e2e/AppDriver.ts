@@ -110,8 +110,12 @@ class AppDriver {
     await this.page.mouse.wheel(0, deltaY);
   }
 
+  waitForAnimations() {
+    return this.page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
+
   async capture(name) {
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.waitForAnimations();
     const variant = base.info().project.name.replace('screenshots-', '');
     await this.page.screenshot({ path: `screenshots/${variant}/${name}.png` });
   }

@@ -86,3 +86,12 @@ test('Settings', async ({ app, locale }) => {
   await app.press(locale === 'ar' ? 'English' : 'العربية', 'radio');
   await app.capture('settings-restart');
 });
+
+test('Search result lists', async ({ app }) => {
+  await app.searchFor('milano');
+  await app.press(app.t('centres.count', { count: 4 }));
+  await app.capture('search-city');
+  await app.press(app.t('common.back'));
+  await app.press(new RegExp(`· .?${app.t('search.offers')}.?$`));
+  await app.capture('search-all-offers');
+});

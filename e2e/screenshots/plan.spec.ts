@@ -69,3 +69,31 @@ test('Notifications denied', async ({ app }) => {
   await app.openFavorites('brands');
   await app.capture('favorites-brands-denied');
 });
+
+test('Trip offers and unsaved changes', async ({ app }) => {
+  await app.press(app.t('trips.inDays', { count: 8 }));
+  await app.press(app.t('trips.offersTitle'));
+  await app.capture('trip-offers');
+  await app.press(app.t('common.back'));
+  await app.press(app.t('trips.remind'), 'switch');
+  await app.press(app.t('common.back'));
+  await app.capture('trip-discard');
+});
+
+test('Passed export deadline', async ({ app, page }) => {
+  await app.openTab('taxFree');
+  await page.getByRole('textbox').fill('480');
+  await app.press(app.t('taxFree.boughtToday'));
+  for (let monthCount = 0; monthCount < 5; monthCount++) await app.press('Previous month');
+  await app.pressInModal(/-15$/);
+  await app.capture('calculator-deadline-passed');
+});
+
+test('Offer reminder in the past', async ({ app }) => {
+  await app.openCentre(SERRAVALLE);
+  await app.press(app.t('offers.daysLeft', { count: 2 }));
+  await app.press(app.t('offerReminder.action'));
+  await app.waitForAnimations();
+  await app.press(app.t('offerReminder.daysBefore', { count: 3 }), 'radio');
+  await app.capture('offer-reminder-error');
+});

@@ -64,3 +64,24 @@ test('Corrupt stored value', async ({ app, page }) => {
   await app.restart();
   await app.capture('storage-corrupt');
 });
+
+test('Offer images', async ({ app, page, baseURL }) => {
+  await page.route('**/photo.png', (route) =>
+    route.fulfill({ path: 'assets/artwork/centre-2.png' }),
+  );
+  await page.route('**/broken.png', (route) => route.abort());
+  await page.route('**/catalogue', async (route) => {
+    const response = await route.fetch();
+    const feed = await response.json();
+    feed.offers[0].imageUrl = `${baseURL}/photo.png`;
+    feed.offers[1].imageUrl = `${baseURL}/broken.png`;
+    await route.fulfill({ response, json: feed });
+  });
+  const { offers } = await app.launch();
+
+  for (const [index, name] of ['offer-image', 'offer-image-broken'].entries()) {
+    await page.goto(`/offers/${offers[index].id}`);
+    await app.getByText(app.t('offers.openSource')).waitFor();
+    await app.capture(name);
+  }
+});
