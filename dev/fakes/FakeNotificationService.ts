@@ -1,6 +1,7 @@
 import type { ReminderPayload } from '@/services/notificationPayloads';
 import type {
   LocalNotification,
+  NotificationChannel,
   NotificationPermission,
   NotificationService,
 } from '@/services/types';
@@ -16,11 +17,16 @@ export class FakeNotificationService
   /** The permission after the user answers the prompt. */
   promptResult: NotificationPermission = 'granted';
   channelNames: Record<string, string> = {};
+  blockedChannels: NotificationChannel[] = [];
   pending: LocalNotification[] = [];
   delivered: LocalNotification[] = [];
 
   async createChannels(names: Record<string, string>): Promise<void> {
     this.channelNames = names;
+  }
+
+  async getBlockedChannels(): Promise<NotificationChannel[]> {
+    return this.blockedChannels;
   }
 
   async getPermission(): Promise<NotificationPermission> {

@@ -10,6 +10,8 @@ export type Unsubscribe = () => void;
 /** "requestable": the OS can still show its prompt. "denied": only system settings can grant it. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
+export type NotificationChannel = 'reminders' | 'newOffers';
+
 export interface LocalNotification {
   id: string;
   fireAt: string;
@@ -19,7 +21,9 @@ export interface LocalNotification {
 }
 
 export interface NotificationService {
-  createChannels: (names: { reminders: string; newOffers: string }) => Promise<void>;
+  createChannels: (names: Record<NotificationChannel, string>) => Promise<void>;
+  /** On Android the user can block one channel while the permission stays granted. */
+  getBlockedChannels: () => Promise<NotificationChannel[]>;
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   getPendingIds: () => Promise<string[]>;

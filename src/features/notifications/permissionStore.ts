@@ -2,11 +2,21 @@ import { create } from 'zustand';
 
 import { useSettingsStore } from '@/features/settings/settingsStore';
 import { i18n } from '@/i18n';
-import type { NotificationPermission, NotificationService } from '@/services/types';
+import type {
+  NotificationChannel,
+  NotificationPermission,
+  NotificationService,
+} from '@/services/types';
 
-/** `permission` is null until the OS has answered for the first time. */
-export const usePermissionStore = create<{ permission: NotificationPermission | null }>()(() => ({
+interface PermissionState {
+  /** Null until the OS has answered for the first time. */
+  permission: NotificationPermission | null;
+  blockedChannels: NotificationChannel[];
+}
+
+export const usePermissionStore = create<PermissionState>()(() => ({
   permission: null,
+  blockedChannels: [],
 }));
 
 /**
@@ -18,7 +28,10 @@ export async function refreshPermission(notifications: NotificationService): Pro
     reminders: i18n.t('notifications.remindersChannel'),
     newOffers: i18n.t('notifications.newOffersChannel'),
   });
-  usePermissionStore.setState({ permission: await notifications.getPermission() });
+  usePermissionStore.setState({
+    permission: await notifications.getPermission(),
+    blockedChannels: await notifications.getBlockedChannels(),
+  });
 }
 
 /** Shows the OS prompt, unless notifications are switched off or the OS would not show it. */

@@ -59,6 +59,14 @@ describe('when the user denies the permission', () => {
   });
 });
 
+it('shows the system settings note if the new offers channel is blocked', async () => {
+  services.notifications.blockedChannels = ['newOffers'];
+
+  await foregroundApp();
+
+  expect(screen.getByText(SYSTEM_SETTINGS_NOTE)).toBeOnTheScreen();
+});
+
 it('shows the system settings note if the registration fails', async () => {
   services.push.token = null;
 
@@ -134,6 +142,14 @@ describe('a brand that is turned on', () => {
 
   it('is unsubscribed when the permission is revoked', async () => {
     services.notifications.permission = 'denied';
+
+    await foregroundApp();
+
+    expect(services.push.subscriptions).toEqual([]);
+  });
+
+  it('is unsubscribed when the new offers channel is blocked', async () => {
+    services.notifications.blockedChannels = ['newOffers'];
 
     await foregroundApp();
 

@@ -233,6 +233,35 @@ describe('the permission', () => {
   });
 });
 
+describe('a blocked Android channel', () => {
+  it('is shown on the trip card if it is the reminders channel', async () => {
+    services.notifications.blockedChannels = ['reminders'];
+
+    await launchWithTrip();
+
+    expect(screen.getByText('Notifications are off in system settings')).toBeOnTheScreen();
+  });
+
+  it('schedules the missed reminder when it is unblocked', async () => {
+    services.notifications.blockedChannels = ['reminders'];
+    await launchWithTrip();
+    expect(getFireTimes()).toEqual([]);
+
+    services.notifications.blockedChannels = [];
+    await foregroundApp();
+
+    expect(getFireTimes()).toEqual(['2027-01-15T08:00:00.000Z']);
+  });
+
+  it('does not affect the reminder if it is the new offers channel', async () => {
+    services.notifications.blockedChannels = ['newOffers'];
+
+    await launchWithTrip();
+
+    expect(getFireTimes()).toEqual(['2027-01-15T08:00:00.000Z']);
+  });
+});
+
 it('says on the trip card that notifications are switched off', async () => {
   storeSettings({ notificationsEnabled: false });
 

@@ -4,13 +4,14 @@ import { Platform } from 'react-native';
 import { createNotificationService } from './notificationService';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -75,6 +76,17 @@ it('creates the named channels on Android only', async () => {
         ['new-offers', { name: 'Angebote' }],
       ],
     }),
+  );
+});
+
+it('reports a blocked channel on Android only', async () => {
+  Notifications.getNotificationChannelsAsync.mockResolvedValue([
+    { id: 'reminders', importance: Notifications.AndroidImportance.HIGH },
+    { id: 'new-offers', importance: Notifications.AndroidImportance.NONE },
+  ]);
+
+  expect(await service.getBlockedChannels()).toEqual(
+    Platform.select({ ios: [], android: ['newOffers'] }),
   );
 });
 

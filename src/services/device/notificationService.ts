@@ -2,12 +2,15 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { parseReminderPayload } from '../notificationPayloads';
-import type { NotificationPermission, NotificationService } from '../types';
+import type { NotificationChannel, NotificationPermission, NotificationService } from '../types';
 import { subscribeToResponses } from './notificationResponses';
 
-const REMINDERS_CHANNEL_ID = 'reminders';
-// The server names this channel in each FCM message.
-const NEW_OFFERS_CHANNEL_ID = 'new-offers';
+const CHANNELS: NotificationChannel[] = ['reminders', 'newOffers'];
+const CHANNEL_IDS: Record<NotificationChannel, string> = {
+  reminders: 'reminders',
+  // The server names this channel in each FCM message.
+  newOffers: 'new-offers',
+};
 
 // Android 13 reports status "denied" before the first prompt, and can report `granted` while the
 // app's notifications are disabled, so neither field is sufficient alone.
@@ -34,14 +37,21 @@ export function createNotificationService(): NotificationService {
   return {
     async createChannels(names) {
       if (Platform.OS !== 'android') return;
-      await Notifications.setNotificationChannelAsync(REMINDERS_CHANNEL_ID, {
+      await Notifications.setNotificationChannelAsync(CHANNEL_IDS.reminders, {
         name: names.reminders,
         importance: Notifications.AndroidImportance.HIGH,
       });
-      await Notifications.setNotificationChannelAsync(NEW_OFFERS_CHANNEL_ID, {
+      await Notifications.setNotificationChannelAsync(CHANNEL_IDS.newOffers, {
         name: names.newOffers,
         importance: Notifications.AndroidImportance.DEFAULT,
       });
+    },
+    async getBlockedChannels() {
+      if (Platform.OS !== 'android') return [];
+      const blockedIds = (await Notifications.getNotificationChannelsAsync())
+        .filter(({ importance }) => importance === Notifications.AndroidImportance.NONE)
+        .map(({ id }) => id);
+      return CHANNELS.filter((channel) => blockedIds.includes(CHANNEL_IDS[channel]));
     },
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
@@ -56,7 +66,7 @@ export function createNotificationService(): NotificationService {
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: new Date(fireAt),
-          channelId: REMINDERS_CHANNEL_ID,
+          channelId: CHANNEL_IDS.reminders,
         },
       });
     },

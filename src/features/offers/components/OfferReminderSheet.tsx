@@ -47,7 +47,7 @@ export function OfferReminderSheet({ offer, onClose }: Props): ReactNode {
   const { notifications, DatePicker } = useServices();
   const catalogue = useCatalogue();
   const todayDate = useTodayDate();
-  const access = useNotificationAccess();
+  const access = useNotificationAccess('reminders');
   const savedOffer = useSavedOffer(offer.id);
   const [error, setError] = useState<OfferReminderError | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

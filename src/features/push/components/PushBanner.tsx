@@ -11,7 +11,7 @@ import { retryPushSync, usePushSyncStore } from '../pushStore';
 
 export function PushBanner(): ReactNode {
   const { t } = useLocalization();
-  const access = useNotificationAccess();
+  const access = useNotificationAccess('newOffers');
   const isConnected = useIsConnected();
   const syncResult = usePushSyncStore((state) => state.result);
   const hasNotifiedBrand = useFollowedBrands().some((brand) => brand.notify);

@@ -31,7 +31,7 @@ function useNotifiedBrandIds(): string[] {
 export function usePushSync(): void {
   const { push } = useServices();
   const { language } = useLocalization();
-  const access = useNotificationAccess();
+  const access = useNotificationAccess('newOffers');
   const brandIds = useNotifiedBrandIds();
   const isConnected = useIsConnected();
   const foregroundCount = useForegroundCount();

@@ -25,7 +25,7 @@ export function useReminderStatus(
   const clock = useClockStore();
   const records = useScheduleStore((state) => state.records);
   const { failedIds, deferredIds } = useReconciliationStore();
-  const access = useNotificationAccess();
+  const access = useNotificationAccess('reminders');
   const blockerActions = useBlockerActions();
   if (!reminder) return null;
 

@@ -12,7 +12,7 @@ import { createReconciler } from '../utils/createReconciler';
 export function useReminderSync(reminders: Reminder[]): void {
   const { notifications } = useServices();
   const [reconcileSchedule] = useState(() => createReconciler(notifications));
-  const access = useNotificationAccess();
+  const access = useNotificationAccess('reminders');
   const foregroundCount = useForegroundCount();
   const retryCount = useReconciliationStore((state) => state.retryCount);
 
