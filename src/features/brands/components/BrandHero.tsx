@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Brand } from '@/api/types';
-import { SCREEN_MARGIN, spacing, useAppTheme } from '@/theme';
+import { StatusBarScrim } from '@/components/StatusBarScrim';
+import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import { BrandBackdrop } from './BrandBackdrop';
 
@@ -18,7 +19,6 @@ interface Props {
 
 export function BrandHero(props: Props): ReactNode {
   const { top } = useSafeAreaInsets();
-  const scrimStyle = { height: top, backgroundColor: useAppTheme().colors.scrim };
 
   return (
     <View>
@@ -28,13 +28,11 @@ export function BrandHero(props: Props): ReactNode {
         iconSize={200}
         style={[styles.hero, { minHeight: top + HERO_HEIGHT, paddingTop: top + HEADER_CLEARANCE }]}
       />
-      {/* Keeps the light status bar readable over a bright image. */}
-      {props.imageUrl ? <View style={[styles.statusBarScrim, scrimStyle]} /> : null}
+      {props.imageUrl ? <StatusBarScrim /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  statusBarScrim: { position: 'absolute', top: 0, start: 0, end: 0 },
   hero: { paddingStart: SCREEN_MARGIN, paddingEnd: spacing.xxl, paddingBottom: spacing.xl },
 });
