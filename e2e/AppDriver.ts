@@ -4,7 +4,7 @@ import { createInstance } from 'i18next';
 import { resources } from '../src/i18n/resources';
 import { addCalendarDays, getDateInZone } from '../src/utils/dates';
 
-const ANIMATION_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 1200;
 
 export function getDateFromToday(dayCount: number) {
   return addCalendarDays(getDateInZone(Date.now(), 'Europe/Rome'), dayCount);
