@@ -24,6 +24,7 @@ interface ChangeCounts {
 
 export interface ImportSummary {
   counts: Record<CollectionName, ChangeCounts>;
+  newOffers: Catalogue['offers'];
   warnings: string[];
 }
 
@@ -63,5 +64,5 @@ export async function applyImportFile(
     unchanged: file[name].length - changedRecords[name].length,
     deleted: deletedIds[name].length,
   }));
-  return { counts, warnings: findWarnings(file, storedCatalogue) };
+  return { counts, newOffers: newRecords.offers, warnings: findWarnings(file, storedCatalogue) };
 }

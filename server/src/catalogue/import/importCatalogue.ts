@@ -2,7 +2,6 @@ import { formatUtcDate } from '../../dates.ts';
 import type { Database } from '../../db/client.ts';
 import { submitPush, type PushSubmission } from '../../push/submitPush.ts';
 import { applyImportFile, withCatalogueLock, type ImportSummary } from './applyImportFile.ts';
-import { selectNewRecords } from './diff.ts';
 import type { ImportFile } from './importSchema.ts';
 
 export interface ImportResult extends ImportSummary {
@@ -16,9 +15,8 @@ export function importCatalogue(database: Database, file: ImportFile): Promise<I
 
     const now = new Date();
     const todayDate = formatUtcDate(now);
-    const newOffers = selectNewRecords(file, storedCatalogue).offers;
     const brandIds = new Set(
-      newOffers.filter((offer) => offer.endDate >= todayDate).map((offer) => offer.brandId),
+      summary.newOffers.filter((offer) => offer.endDate >= todayDate).map((offer) => offer.brandId),
     );
     const pushSubmissions: PushSubmission[] = [];
     for (const brandId of brandIds) {

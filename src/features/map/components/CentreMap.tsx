@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { Centre } from '@/api/types';
 import { ScreenState } from '@/components/ScreenState';
 import { usePosition } from '@/features/centres/nearMeStore';
-import { sortByDistance } from '@/features/centres/utils/distance';
 import { useLocalization } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { useIsOffline } from '@/utils/networkStore';
@@ -14,7 +13,7 @@ import { ClusteredMap } from './ClusteredMap';
 const NEAREST_CENTRE_COUNT = 8;
 
 interface Props {
-  /** At least one centre. */
+  /** At least one centre, nearest first while "Near me" is on. */
   centres: Centre[];
   onShowList: () => void;
 }
@@ -23,7 +22,7 @@ export function CentreMap({ centres, onShowList }: Props): ReactNode {
   const { t } = useLocalization();
   const { MapView } = useServices();
   const isOffline = useIsOffline();
-  const position = usePosition();
+  const isNearMeOn = usePosition() !== null;
 
   if (!MapView || isOffline) {
     return (
@@ -36,9 +35,7 @@ export function CentreMap({ centres, onShowList }: Props): ReactNode {
     );
   }
 
-  const region = fitRegion(
-    position ? sortByDistance(centres, position).slice(0, NEAREST_CENTRE_COUNT) : centres,
-  );
+  const region = fitRegion(isNearMeOn ? centres.slice(0, NEAREST_CENTRE_COUNT) : centres);
   return (
     <ClusteredMap
       key={JSON.stringify(region)}
