@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, setConnected } from './app';
-import { CENTRE_NAME, OFFER_TITLE } from './factories';
+import { flushUpdates, launchApp, setConnected } from './app';
+import { buildTrip, CENTRE_NAME, OFFER_TITLE } from './factories';
+import { storeTrips } from './storedData';
 
 /** A modal renders after the screen that it covers, so the last match is the visible one. */
 export async function press(name, role = 'button') {
@@ -42,6 +43,20 @@ export async function openFavorites(segment) {
 export async function searchFor(query) {
   await press('Search');
   await typeText('Centre, city, country or brand', query);
+}
+
+export async function launchWithTrip(overrides?) {
+  storeTrips(buildTrip(overrides));
+  await launchApp();
+}
+
+/** Leaves the editor open on an unsaved trip for `date`. */
+export async function launchWithDraftTrip(date, feed?) {
+  await launchApp(feed);
+  await openCentre();
+  await press('Plan a trip');
+  await press('Choose a date');
+  await pickDate(date);
 }
 
 export async function clearCacheOffline() {

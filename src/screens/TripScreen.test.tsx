@@ -1,7 +1,7 @@
 import {
   clearCacheOffline,
   getTexts,
-  openCentre,
+  launchWithDraftTrip,
   openFavorites,
   pickDate,
   press,
@@ -22,13 +22,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 const FURLA = { brandId: 'furla', brandName: 'Furla', checked: false };
 const NIKE = { brandId: 'nike', brandName: 'Nike', checked: false };
 
-async function startTrip(feed?) {
-  await launchApp(feed);
-  await openCentre();
-  await press('Plan a trip');
-  await press('Choose a date');
-  await pickDate('2027-01-16');
-}
+const startTrip = (feed?) => launchWithDraftTrip('2027-01-16', feed);
 
 async function openSavedTrip(feed?) {
   storeTrips(buildTrip({ brands: [FURLA, NIKE], notes: 'Take passport' }));

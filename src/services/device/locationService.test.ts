@@ -41,7 +41,7 @@ it('reports disabled location services', async () => {
   expect(await locationService.getApproximatePosition()).toEqual({ failure: 'servicesOff' });
 });
 
-it('gives up on a position request that never settles', async () => {
+it('times out a position request that never settles', async () => {
   Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => undefined));
 
   const result = locationService.getApproximatePosition();

@@ -45,7 +45,7 @@ it('unsubscribes after a failed registration', async () => {
   expect(api.deletePushSubscription).toHaveBeenCalledWith('install-1', 'nike');
 });
 
-it('gives up on a token request that never settles', async () => {
+it('times out a token request that never settles', async () => {
   Notifications.getDevicePushTokenAsync.mockReturnValueOnce(new Promise(() => undefined));
 
   const registration = createPushService(api).register('install-1');
