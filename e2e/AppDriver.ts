@@ -2,6 +2,7 @@ import { expect, test as base, type Locator, type Page } from '@playwright/test'
 import { createInstance } from 'i18next';
 
 import { resources } from '../src/i18n/resources';
+import { isolateText } from '../src/utils/bidi';
 import { addCalendarDays, getDateInZone } from '../src/utils/dates';
 
 const ANIMATION_DURATION_MS = 1200;
@@ -19,7 +20,7 @@ class AppDriver {
     language: string,
   ) {
     this.i18n.init({ resources, lng: language, interpolation: { escapeValue: false } });
-    this.i18n.services.formatter.add('isolate', (text) => `\u2068${text}\u2069`);
+    this.i18n.services.formatter.add('isolate', isolateText);
   }
 
   t = (key, values?) => this.i18n.t(key, values);

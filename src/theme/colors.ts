@@ -4,6 +4,7 @@ const fixedColors = {
   onDarkOverlay: '#FFFFFF29',
   scrim: '#00000080',
   imageScrim: '#00000099',
+  statusBarScrim: '#000000',
   alert: '#C5352A',
   logoBackground: '#FFFFFF',
   refundCard: '#0A4D37',

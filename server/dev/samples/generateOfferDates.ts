@@ -2,6 +2,7 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import type { Offer } from '../../src/catalogue/schemas.ts';
+import { formatUtcDate, subtractDays } from '../../src/dates.ts';
 import { pickItem } from './random.ts';
 
 type OfferDates = Pick<Offer, 'startDate' | 'endDate' | 'publishedAt'>;
@@ -17,7 +18,6 @@ interface DateProfile {
 }
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 // Each profile's ranges are ordered, so that publishedAt <= startDate <= endDate for any draw.
 const DATE_PROFILES: Record<string, DateProfile> = {
@@ -46,6 +46,6 @@ export function generateOfferDates(random: RandomGenerator, todayDate: string): 
 }
 
 function pickDate(random: RandomGenerator, todayDate: string, [min, max]: DayRange): string {
-  const timestampMs = Date.parse(todayDate) + uniformInt(random, min, max) * DAY_MS;
-  return new Date(timestampMs).toISOString().slice(0, 10);
+  const offsetDays = uniformInt(random, min, max);
+  return formatUtcDate(subtractDays(new Date(todayDate), -offsetDays));
 }

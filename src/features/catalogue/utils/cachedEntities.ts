@@ -5,6 +5,7 @@ import { indexBy } from '@/utils/collections';
 
 import type { Catalogue, CatalogueRecords } from '../types';
 import { getCountryKey, getId, getRuleKey, getTranslationKey } from './recordKeys';
+import { getCentreOffers } from './selectors';
 
 export const ENTITY_KEY_PREFIX = 'cache:entity:';
 
@@ -24,7 +25,7 @@ export function splitCatalogue(catalogue: Catalogue): Map<string, CachedEntity> 
   for (const centre of catalogue.centres.values()) {
     entities.set(`${ENTITY_KEY_PREFIX}centre:${centre.id}`, {
       centres: [centre],
-      offers: catalogue.offersByCentreId.get(centre.id) ?? [],
+      offers: getCentreOffers(catalogue, centre.id),
     });
   }
 

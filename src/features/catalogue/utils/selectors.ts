@@ -46,7 +46,7 @@ export function getCentreBrands(catalogue: Catalogue, centreId: string): Brand[]
 
 export function getBrandCentres(catalogue: Catalogue, brandId: string): Centre[] {
   const offerCentreIds = new Set(getBrandOffers(catalogue, brandId).map((offer) => offer.centreId));
-  return [...catalogue.centres.values()].filter(
+  return getAllCentres(catalogue).filter(
     (centre) => offerCentreIds.has(centre.id) || centre.brandIds.includes(brandId),
   );
 }

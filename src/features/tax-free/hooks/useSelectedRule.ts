@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { TaxFreeRule } from '@/api/types';
 import { useCatalogue } from '@/features/catalogue/catalogueStore';
+import { getAllCentres } from '@/features/catalogue/utils/selectors';
 import { rankByFrequency } from '@/utils/collections';
 
 import { useTaxFreeStore } from '../taxFreeStore';
@@ -14,14 +15,15 @@ interface RuleSelection {
 
 /** Selects `initialCountryCode`, else the last choice, else the country with the most centres. */
 export function useSelectedRule(initialCountryCode?: string): RuleSelection {
-  const { centres, taxFreeRules } = useCatalogue();
+  const catalogue = useCatalogue();
+  const { taxFreeRules } = catalogue;
   const lastCountryCode = useTaxFreeStore((state) => state.lastCountryCode);
   const [presetCountryCode, setPresetCountryCode] = useState(initialCountryCode);
 
   const [rule] = [
     presetCountryCode,
     lastCountryCode,
-    ...rankByFrequency([...centres.values()].map((centre) => centre.countryCode)),
+    ...rankByFrequency(getAllCentres(catalogue).map((centre) => centre.countryCode)),
     ...taxFreeRules.keys(),
   ].flatMap((countryCode) => taxFreeRules.get(countryCode ?? '') ?? []);
 
